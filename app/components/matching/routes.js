@@ -1,0 +1,5 @@
+export const screens = [];
+
+export const tabs = [];
+
+export const watchers = [];
