@@ -1,0 +1,59 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, space } from '../../../utils/theme';
+import Icon from '../../common/Icon';
+import Text from '../../common/Text';
+import Touchable from '../../common/Touchable';
+import CardCaption from '../common/CardCaption';
+import Meter from '../common/Meter';
+import PhotoPager from '../common/PhotoPager';
+import TagList, { TAG_GAP } from '../common/TagList';
+
+const USUAL_TAG_HEIGHT = 26;
+
+/** What a card shows. `tagRows` whole rows of interests fit; the details hold the rest. */
+function CardFace({ card, active, tagRows, wasDragged, onDetails }) {
+  const { t } = useTranslation();
+  const [tagHeight, setTagHeight] = useState(USUAL_TAG_HEIGHT);
+  const inCommon = t('matching.card.inCommon', { percent: card.compatibility });
+
+  return (
+    <View style={styles.face}>
+      <PhotoPager card={card} active={active} wasDragged={wasDragged} style={styles.photos}>
+        <CardCaption card={card} />
+      </PhotoPager>
+      <Touchable
+        label={t('matching.card.explain', { inCommon })}
+        tabIndex={active ? 0 : -1}
+        onPress={() => !wasDragged() && onDetails(card)}
+        style={styles.foot}>
+        <View style={styles.scoreRow}>
+          <Text variant="strong" color="accent" maxFontSizeMultiplier={1.4}>
+            {inCommon}
+          </Text>
+          <Meter share={card.compatibility / 100} style={styles.meter} />
+          <Icon name="chevron-forward" size={18} color="idleIcon" />
+        </View>
+        <TagList
+          tags={card.interests}
+          shared={card.sharedInterests}
+          onTagLayout={({ nativeEvent }) => setTagHeight(nativeEvent.layout.height || tagHeight)}
+          style={[styles.tags, { maxHeight: tagRows * (tagHeight + TAG_GAP) - TAG_GAP }]}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+export default memo(CardFace);
+
+const styles = StyleSheet.create({
+  face: { flex: 1, overflow: 'hidden', borderRadius: radius.card },
+  photos: { flex: 1 },
+  foot: { gap: 10, paddingHorizontal: space.lg, paddingVertical: space.md },
+  scoreRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  meter: { flex: 1 },
+  tags: { overflow: 'hidden' },
+});
