@@ -3,7 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import MemberTabs from './MemberTabs';
 import { memberScreens, memberWatchers } from './features';
-import { visitorScreens } from '../components/auth/routes';
+import { underageScreens, visitorScreens } from '../components/auth/routes';
+import { newcomerScreens } from '../components/onboarding/routes';
 import { useSession } from '../stores/session';
 import { colors } from '../utils/theme';
 
@@ -12,11 +13,17 @@ const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
 const SCREENS = {
+  underage: underageScreens,
   visitor: visitorScreens,
+  newcomer: newcomerScreens,
   member: [{ name: 'Tabs', component: MemberTabs }, ...memberScreens],
 };
 
-const stageOf = ({ user }) => (user?.onboarded ? 'member' : 'visitor');
+function stageOf({ underage, user }) {
+  if (underage) return 'underage';
+  if (!user) return 'visitor';
+  return user.onboarded ? 'member' : 'newcomer';
+}
 
 export default function RootStack() {
   const stage = useSession(stageOf);

@@ -1,8 +1,9 @@
 import * as chat from '../components/chat/routes';
 import * as matching from '../components/matching/routes';
+import * as onboarding from '../components/onboarding/routes';
 
 // In the order of their tabs.
-const FEATURES = [matching, chat];
+const FEATURES = [matching, chat, onboarding];
 
 const gather = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 

@@ -13,3 +13,13 @@ export function errorText(error) {
   const code = error?.name === 'ValidationError' ? error.errors[0] : error?.code;
   return i18n.t([`refusals.${code}`, `failures.${code}`, 'failures.unknown']);
 }
+
+/** The sentence for what a yup `schema` holds against `value`, or null if it is valid. */
+export function problemWith(schema, value) {
+  try {
+    schema.validateSync(value);
+    return null;
+  } catch (error) {
+    return errorText(error);
+  }
+}

@@ -1,3 +1,12 @@
+import AddressScreen from './AddressScreen';
+import CodeScreen from './CodeScreen';
+import UnderageScreen from './UnderageScreen';
 import WelcomeScreen from './WelcomeScreen';
 
-export const visitorScreens = [{ name: 'Welcome', component: WelcomeScreen }];
+export const visitorScreens = [
+  { name: 'Welcome', component: WelcomeScreen },
+  { name: 'Address', component: AddressScreen },
+  { name: 'Code', component: CodeScreen },
+];
+
+export const underageScreens = [{ name: 'Underage', component: UnderageScreen }];

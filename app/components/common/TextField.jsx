@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
+    width: '100%',
     minHeight: 34,
     padding: 0,
     fontFamily: fonts.regular,

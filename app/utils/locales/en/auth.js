@@ -1,1 +1,32 @@
-export default {};
+export default {
+  tagline: 'Meet people nearby\nwho like what you like.',
+  promises: {
+    ranked: 'See first who shares the most with you',
+    mutual: 'Chat only when you both say yes',
+    adults: 'Adults only, 18 and over',
+  },
+  email: {
+    start: 'Continue with e-mail',
+    title: 'What’s your e-mail?',
+    label: 'E-mail address',
+    hint: 'New here? The same code creates your account.',
+    other: 'Use my phone number instead',
+  },
+  phone: {
+    start: 'Continue with phone',
+    title: 'What’s your number?',
+    label: 'Phone number',
+    hint: 'For a number from another country, start with + and its code.',
+    other: 'Use my e-mail instead',
+  },
+  addressLead: 'We’ll send you a sign-in code. Other members never see this.',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeLead: 'We sent {{digits}} digits to {{address}}. They work for ten minutes.',
+  codeLabel: 'Code',
+  trialCode: 'This is a trial, so nothing is sent: the code is printed in the server’s terminal.',
+  signIn: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way',
+  underageLead: 'This app is for adults only. We haven’t kept your birth date or made a profile.',
+};

@@ -5,5 +5,8 @@ export default {
   location_unavailable: 'We couldn’t find your position in time. Choose your city instead.',
   server_address_missing:
     'This build has no secure server address. Build it with an https API_URL.',
+  picker_failed: 'Your photos could not be opened. Try again, or choose another.',
+  birth_date_digits: 'Write the day, month and year in numbers, like 27, 4 and 1992.',
+  birth_year_digits: 'Write the year with four digits, like 1992.',
   unknown: 'Something went wrong. Try again.',
 };

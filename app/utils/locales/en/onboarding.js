@@ -1,1 +1,56 @@
-export default {};
+export default {
+  progress: 'Step {{step}} of {{count}}',
+  leave: {
+    title: 'Sign out?',
+    message: 'What you have entered so far will be removed from this device.',
+    confirm: 'Sign out',
+  },
+  birth: {
+    title: 'When were you born?',
+    lead: 'Others see your age, never the date.',
+    day: 'Day',
+    month: 'Month',
+    year: 'Year',
+    dayFormat: 'DD',
+    monthFormat: 'MM',
+    yearFormat: 'YYYY',
+    confirmTitle: 'Are you {{age}}?',
+    confirmMessage: 'You were born on {{date}}. This can’t be changed later.',
+    confirm: 'Yes, I’m {{age}}',
+    correct: 'Change the date',
+  },
+  identity: { title: 'Introduce yourself', lead: 'You can change all of this later.' },
+  character: {
+    title: 'What makes you, you?',
+    lead: 'People who share the most with you come first.',
+  },
+  photos: {
+    title: 'Add your photos',
+    lead: 'Up to {{max}}. Others see each one once a moderator has checked it.',
+  },
+  location: {
+    title: 'Where are you?',
+    lead: 'We keep your position to about a kilometre. Others see only a distance.',
+    unset: 'Find people nearby',
+    unsetMessage: 'Share your location, or pick the city you live in.',
+    device: 'Using your location',
+    deviceMessage: 'It follows you while the app is open.',
+    cityMessage: 'Distances are measured from the city centre.',
+    useDevice: 'Use my location',
+    locating: 'Finding you…',
+    chooseCity: 'Choose a city',
+    openSettings: 'Open settings',
+  },
+  rules: {
+    title: 'Our safety rules',
+    lead: 'Everyone here has agreed to them. Breaking them leads to a warning, a suspension or a ban.',
+    accept: 'Accept and start',
+  },
+  city: {
+    title: 'Choose a city',
+    label: 'City',
+    prompt: 'Type the name of your city, or of the nearest town.',
+    none: 'No city found',
+    noneMessage: 'Check the spelling, or try a larger town nearby.',
+  },
+};
