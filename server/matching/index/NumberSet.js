@@ -1,0 +1,27 @@
+/** Reads member numbers that PostgreSQL sent as consecutive big-endian integers. */
+export function unpackNumbers(bytes) {
+  if (!bytes) return new Int32Array(0);
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const numbers = new Int32Array(bytes.byteLength / 4);
+  for (let place = 0; place < numbers.length; place++) numbers[place] = view.getInt32(place * 4);
+  return numbers;
+}
+
+/** A bit for each member number below `capacity`. Higher numbers are ignored. */
+export class NumberSet {
+  constructor(capacity) {
+    this.bits = new Int32Array((capacity >> 5) + 1);
+  }
+
+  addAll(numbers) {
+    const { bits } = this;
+    for (let place = 0; place < numbers.length; place++) {
+      bits[numbers[place] >> 5] |= 1 << numbers[place];
+    }
+    return this;
+  }
+
+  has(number) {
+    return (this.bits[number >> 5] & (1 << number)) !== 0;
+  }
+}

@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+
+import { firstRow } from '../../platform/database/rows.js';
+
+// Rows travel as one JSON array, which parses far faster than as many rows of arrays.
+const INDEXED_MEMBERS = sql`
+  select number, id, birth_date as "birthDate", gender, seek_genders as "seekGenders", intention,
+    interests, lifestyle, lat, lng, age_min as "ageMin", age_max as "ageMax", verification,
+    paused, deleting, banned,
+    extract(epoch from suspended_until) * 1000 as "suspendedUntil",
+    extract(epoch from boost_until) * 1000 as "boostUntil",
+    (select count(*) from reports
+      where reported_hash = m.address_hash and state = 'open' and counts_towards_hiding
+    ) as "openReporters"
+  from members m where onboarded`;
+
+/** After a restore into a new cluster, old stamps lie in that cluster's future. */
+export const dropForeignStamps = (db) =>
+  sql`delete from member_changes where xid >= pg_snapshot_xmax(pg_current_snapshot())`.execute(db);
+
+export const readFeedStart = (db) =>
+  firstRow(
+    db,
+    sql`select pg_current_snapshot()::text as snapshot, coalesce(max(number), 0) as last_number
+      from users`
+  );
+
+export async function readMemberRange(db, after, upTo) {
+  const { members } = await firstRow(
+    db,
+    sql`select coalesce(json_agg(m), '[]') as members
+      from (${INDEXED_MEMBERS} and number > ${after} and number <= ${upTo}) m`
+  );
+  return members;
+}
+
+/**
+ * The present snapshot, and every member stamped by a transaction that `snapshot` did not see:
+ * one that began later, or was still running. `member` is null for someone to forget.
+ */
+export function readChanges(db, snapshot) {
+  const [, xmax, running] = snapshot.split(':');
+  // The upper bound and `offset 0` change no answer. They keep the planner on the indexes.
+  return firstRow(
+    db,
+    sql`select pg_current_snapshot()::text as snapshot,
+        coalesce(json_agg(json_build_object('number', c.number, 'member', (
+          select to_json(m) from (${INDEXED_MEMBERS} and number = c.number offset 0) m
+        ))), '[]') as changes
+      from member_changes c
+      where (xid >= ${xmax}::text::xid8 and xid < pg_snapshot_xmax(pg_current_snapshot()))
+        or xid = any(string_to_array(${running}, ',')::xid8[])`
+  );
+}
