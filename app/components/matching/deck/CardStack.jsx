@@ -61,6 +61,7 @@ export default function CardStack({ onDetails }) {
 
   return (
     <View
+      testID="card-stack"
       style={styles.stack}
       // A browser measures a hidden tab as nothing.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
