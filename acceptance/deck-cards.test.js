@@ -20,19 +20,6 @@ const app = appForTests();
 const actionsOf = (answered) => answered.map(({ action }) => action);
 const leftEdge = async (page) => Math.round((await topCard(page).boundingBox()).x);
 
-async function addPhotos(member, count) {
-  const { user } = (await member.get('/me')).body;
-  const photos = user.photos.map((photo) => photo.storageKey);
-  while (photos.length < count) photos.push((await member.upload()).body.storageKey);
-  const { birthDate, displayName, gender, seekGenders, intention, interests, lifestyle } = user;
-  const profile = { birthDate, displayName, gender, seekGenders, intention, interests, lifestyle };
-  await member.put('/me/profile', { ...profile, photos, acceptsSafetyRules: true });
-  const moderator = await app.server.moderator();
-  for (const { id } of (await moderator.get('/moderation/photos')).body.items) {
-    await moderator.post(`/moderation/photos/${id}`, { decision: 'approve' });
-  }
-}
-
 test('a drag to the right likes, to the left passes, and a short one springs back', async () => {
   const { people, order, device } = await foundTown(app.server, 3);
   const page = await app.open(device);
@@ -76,8 +63,7 @@ test('a finger swipes too', async () => {
 });
 
 test('a tap on either side turns the photos, and a drag does not', async () => {
-  const { people, device } = await foundTown(app.server, 1);
-  await addPhotos(people.get('Person 1'), 3);
+  const { device } = await foundTown(app.server, 1, { person: () => ({ photoCount: 3 }) });
   const page = await app.open(device);
   const seePhoto = (number) => page.getByRole('img', { name: `photo ${number} of 3` }).waitFor();
   await seePhoto(1);
@@ -115,7 +101,7 @@ test('a card shows its score and what is shared, and a tap explains it', async (
   await assertAccessible(page);
 
   // 0.5 × 2/4 + 0 + 0.15 × 1/2 + 0.15 × (1 − 10.008/50)
-  await button(page, '44% in common. See why').click();
+  await button(page, /^44% in common/).click();
   const details = await dialog(page, 'About Marta').innerText();
   assert.match(details, /You both like (Hiking, Coffee|Coffee, Hiking)\./);
   assert.match(details, /They chose Conversation, and you chose Long-term relationship\./);

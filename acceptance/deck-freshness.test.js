@@ -19,7 +19,11 @@ const app = appForTests();
 const block = (blocker, blocked) =>
   app.server.db
     .insertInto('blocks')
-    .values({ blockerId: blocker.id, blockedId: blocked.id, createdAt: new Date() })
+    .values(({ selectFrom }) => ({
+      blockerId: blocker.id,
+      blockedHash: selectFrom('users').select('addressHash').where('id', '=', blocked.id),
+      createdAt: new Date(),
+    }))
     .execute();
 
 const slider = (page, name) => page.getByRole('slider', { name });

@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import { button } from './support/page.js';
 
-const PATIENCE = 60_000;
+const PATIENCE = 45_000;
 const DEGREES_BETWEEN_TOWNS = 8;
 let towns = 0;
 
@@ -16,6 +16,7 @@ export async function foundTown(server, count, { viewer: traits, person = () => 
     const profile = { displayName: `Person ${number}`, location, ...person(number) };
     people.set(profile.displayName, await server.join(profile));
   }
+  await server.db.updateTable('photos').set({ moderation: 'ok' }).execute();
   const geolocation = { latitude: location.lat, longitude: location.lng };
   const { body } = await viewer.get('/discover?limit=50');
   const order = body.cards.map((card) => card.displayName);
@@ -72,8 +73,11 @@ export function recordSwipes(page) {
 export const savedSwipes = (server, member) =>
   server.db
     .selectFrom('swipes')
-    .select(['toId', 'action'])
-    .where('fromId', '=', member.id)
+    .innerJoin('users as swiper', 'swiper.number', 'swipes.fromNumber')
+    .innerJoin('users as target', 'target.number', 'swipes.toNumber')
+    .select(['target.id as toId', 'action'])
+    .where('swiper.id', '=', member.id)
+    .where('undone', '=', false)
     .execute();
 
 /** Likes `count` strangers from far away, through the API. */

@@ -9,5 +9,5 @@ export async function fetchUnseenMatches(signal) {
 }
 
 export async function postMatchSeen(id) {
-  await http.post(`/matches/${id}/seen`);
+  await http.post(`/matches/${id}/seen`, {});
 }

@@ -22,11 +22,10 @@ export default function MatchRow({ match: { member, createdAt }, onPress }) {
   const sample = member.isSample && t('chat.sample');
 
   return (
-    <Touchable
-      label={[member.displayName, sample, preview, when].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.row}>
-      <Photo storageKey={member.photos[0]} compact style={styles.photo} />
+    <Touchable onPress={onPress} style={styles.row}>
+      <View aria-hidden>
+        <Photo storageKey={member.photos[0]} compact style={styles.photo} />
+      </View>
       <View style={styles.words}>
         <View style={styles.nameRow}>
           <Text variant="strong" numberOfLines={1} style={styles.name}>
@@ -52,5 +51,5 @@ const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
   sample: { paddingVertical: 2, paddingHorizontal: space.sm },
-  when: { marginLeft: 'auto' },
+  when: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -72,10 +72,10 @@ export default function PhotoPager({ card, active = true, wasDragged, style, chi
   );
 }
 
-const FADE_HEIGHT = 88;
+const FADE_HEIGHT = 56;
 
 const styles = StyleSheet.create({
-  aboveCaption: { paddingBottom: FADE_HEIGHT + space.xl },
+  aboveCaption: { paddingBottom: FADE_HEIGHT + space.xxl },
   overlay: { flexGrow: 1, justifyContent: 'space-between', pointerEvents: 'none' },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, padding: space.md },
   dot: {

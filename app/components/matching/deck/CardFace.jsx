@@ -25,7 +25,7 @@ function CardFace({ card, active, tagRows, wasDragged, onDetails }) {
         <CardCaption card={card} />
       </PhotoPager>
       <Touchable
-        label={t('matching.card.explain', { inCommon })}
+        accessibilityHint={t('matching.card.explain')}
         tabIndex={active ? 0 : -1}
         onPress={() => !wasDragged() && onDetails(card)}
         style={styles.foot}>

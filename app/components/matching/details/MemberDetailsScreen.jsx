@@ -14,7 +14,7 @@ import Overlay from '../common/Overlay';
 import PhotoPager from '../common/PhotoPager';
 import TagList from '../common/TagList';
 
-const PHOTO_SHARE_OF_SCREEN = 0.36;
+const PHOTO_SHARE_OF_SCREEN = 0.42;
 
 /** Params: a `card`, and `swipeable` to offer Like and Pass while it is in the deck. */
 export default function MemberDetailsScreen({ navigation, route }) {

@@ -11,7 +11,7 @@ export default {
     verified: 'Age verified',
     away: '{{km}} km away',
     inCommon: '{{percent}}% in common',
-    explain: '{{inCommon}}. See why',
+    explain: 'Explains the score',
     sharedTag: '{{tag}}, shared',
   },
   deck: {
