@@ -120,7 +120,8 @@ test('a queue too long to exclude is sent in full, and then the deck fills', asy
     for (let count = 0; count < MAX_EXCLUDED_IDS; count += 1) swipe({ id: randomUUID() }, 'pass');
     cards.forEach((card) => swipe(card, 'pass'));
   });
-  await server.join({ displayName: 'Newcomer', location: useSession.getState().user.location });
+  const { lat, lng } = useSession.getState().user.location;
+  await server.join({ displayName: 'Newcomer', location: { lat, lng } });
 
   act(() => setOnline(true));
 
