@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, configure } from '@testing-library/react-native';
+import PhoneFormData from 'react-native/Libraries/Network/FormData';
+
+import { resetPhone } from './phone';
+import { phoneNetwork } from './phoneNetwork';
+import { http } from '../api/client';
+import { queryClient } from '../caching/queryClient';
+import { useConnection } from '../stores/connection';
+import { endSession, useSession } from '../stores/session';
+
+global.FormData = PhoneFormData;
+http.defaults.adapter = phoneNetwork;
+// Hermes has none.
+delete Intl.PluralRules;
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// The timer that collects a finished mutation would keep Jest from exiting.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({ queries, mutations: { ...mutations, gcTime: Infinity } });
+
+afterEach(async () => {
+  cleanup();
+  await endSession();
+  await AsyncStorage.clear();
+  useSession.setState(useSession.getInitialState());
+  useConnection.setState(useConnection.getInitialState());
+  resetPhone();
+});
