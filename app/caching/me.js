@@ -11,7 +11,8 @@ const PROBE_INTERVAL = 10 * SECOND;
 
 let latestRequest = 0;
 
-async function adopt(saving) {
+/** Takes the user that a save answers with, ahead of any older refresh still under way. */
+export async function adoptUser(saving) {
   const user = await saving;
   latestRequest += 1;
   setUser(user);
@@ -27,9 +28,9 @@ export async function refreshMe() {
 }
 
 /** Saves `{lat, lng}` or `{cityId}`. */
-export const saveLocation = (place) => adopt(putLocation(place));
+export const saveLocation = (place) => adoptUser(putLocation(place));
 
-export const saveProfile = (profile) => adopt(putProfile(profile));
+export const saveProfile = (profile) => adoptUser(putProfile(profile));
 
 function catchUp() {
   if (!useSession.getState().token) return;
