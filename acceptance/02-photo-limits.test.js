@@ -60,7 +60,7 @@ test('a file that cannot be used is named with its cause, and the others stay', 
   await see(page, 'huge.jpg: That photo is over 10 MB.');
 
   await addPhotos(page, [{ name: 'cv.txt', mimeType: 'text/plain', buffer: Buffer.from('Hello') }]);
-  await see(page, /^That file is not a photo we can read/);
+  await see(page, 'cv.txt: That file is not a photo we can read.');
   assert.equal((await draftPhotos(page)).length, 1);
 });
 
@@ -103,4 +103,12 @@ test('photos are reordered by dragging or with buttons', async () => {
   for (let step = 1; step <= 20; step += 1) await fingerAt('touchMove', step / 10);
   await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await orderBecomes([third, second, first]);
+});
+
+test('a photo whose type the browser does not know is still taken', async () => {
+  const page = await openPhotoStep();
+  await addPhotos(page, [
+    { ...(await photoFile()), name: 'IMG_1', mimeType: 'application/octet-stream' },
+  ]);
+  await button(page, 'Photo 1 of 1').waitFor();
 });

@@ -2,7 +2,7 @@ import { PHOTO_COUNT } from '@adult-dating-chat/rules/limits';
 import { useState } from 'react';
 
 import { uploadPhoto } from '../api/media';
-import { choosePhotos } from '../device/photos';
+import { choosePhotos } from '../device/photoPicker';
 import { AppError } from '../utils/errors';
 
 const TOO_MANY = { error: new AppError('photos_too_many') };

@@ -1,25 +1,7 @@
 import { PHOTO_LONG_EDGE } from '@adult-dating-chat/rules/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Platform } from 'react-native';
-
-import { AppError } from '../utils/errors';
 
 const JPEG_QUALITY = 0.9;
-
-/** Opens the system's picker, which needs no permission. Cancelling gives an empty list. */
-export async function choosePhotos(limit) {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: ['images'],
-    allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
-    orderedSelection: true,
-  }).catch(() => {
-    // A browser's picker fails only over a file that is not an image.
-    throw new AppError(Platform.OS === 'web' ? 'not_an_image' : 'picker_failed');
-  });
-  return assets ?? [];
-}
 
 /** A picked photo as `{uri, mimeType}`, its long edge at most 1080 px. It is never enlarged. */
 export async function shrinkPhoto({ uri, width, height, mimeType }) {

@@ -12,8 +12,8 @@ function codeFor(address) {
 
 /** Adds `outside`: what lies beyond the phone, loaded by Node and untouched by Expo's globals. */
 module.exports = class extends PhoneEnvironment {
-  async setup() {
-    await super.setup();
+  constructor(...options) {
+    super(...options);
     const load = createRequire(__filename);
     const { connectApi } = load('../../server/testing/apiClient.js');
     this.global.outside = {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import StepPage from './StepPage';
 import { saveLocation } from '../../caching/me';
@@ -13,19 +13,8 @@ import { errorText } from '../../utils/errors';
 import { colors, radius, shadows, space } from '../../utils/theme';
 import Button from '../common/Button';
 import FieldError from '../common/FieldError';
-import Notice from '../common/Notice';
-
-function describe(location, t) {
-  if (!location) {
-    return {
-      title: t('onboarding.location.unset'),
-      message: t('onboarding.location.unsetMessage'),
-    };
-  }
-  return location.cityName
-    ? { title: location.cityName, message: t('onboarding.location.cityMessage') }
-    : { title: t('onboarding.location.device'), message: t('onboarding.location.deviceMessage') };
-}
+import IconLine from '../common/IconLine';
+import Text from '../common/Text';
 
 export default function LocationStep({ page }) {
   const { t } = useTranslation();
@@ -54,10 +43,17 @@ export default function LocationStep({ page }) {
   return (
     <StepPage {...page} ready={Boolean(location)}>
       <FieldError>{locating.error && errorText(locating.error)}</FieldError>
-      <Notice
-        icon={location ? 'checkmark' : 'location-outline'}
-        {...describe(location, t)}
-        style={styles.card}>
+      {location && (
+        <View style={styles.card}>
+          <IconLine icon="checkmark">
+            <Text variant="strong">{location.cityName ?? t('onboarding.location.device')}</Text>
+            <Text variant="small" color="muted">
+              {t(`onboarding.location.${usesDevice ? 'deviceMessage' : 'cityMessage'}`)}
+            </Text>
+          </IconLine>
+        </View>
+      )}
+      <View style={styles.choices}>
         {!usesDevice && (
           <Button
             variant={location || locating.isError ? 'secondary' : 'primary'}
@@ -80,14 +76,15 @@ export default function LocationStep({ page }) {
             onPress={openAppSettings}
           />
         )}
-      </Notice>
+      </View>
     </StepPage>
   );
 }
 
 const styles = StyleSheet.create({
+  choices: { gap: space.sm },
   card: {
-    paddingVertical: space.xl,
+    padding: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     ...shadows.card,

@@ -18,7 +18,7 @@ import Touchable from '../Touchable';
 
 // The rest of the window holds a heading, the strip, its buttons and the screen's own button.
 const ROOM_AROUND_PREVIEW = 480;
-const PREVIEW_HEIGHT = { min: 150, max: 400 };
+const PREVIEW_HEIGHT = { min: 132, max: 400 };
 
 /**
  * Adds, removes and reorders `photos`, a list of storage keys. `uploads` is from usePhotoUploads.

@@ -31,8 +31,6 @@ export default {
   location: {
     title: 'Where are you?',
     lead: 'We keep your position to about a kilometre. Others see only a distance.',
-    unset: 'Find people nearby',
-    unsetMessage: 'Share your location, or pick the city you live in.',
     device: 'Using your location',
     deviceMessage: 'It follows you while the app is open.',
     cityMessage: 'Distances are measured from the city centre.',
