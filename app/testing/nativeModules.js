@@ -3,6 +3,10 @@ const mockDevice = require('./phone');
 
 const { phone: mockPhone } = mockDevice;
 
+global.FormData = require('react-native/Libraries/Network/FormData').default;
+// Hermes has none.
+delete Intl.PluralRules;
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest')

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
-import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 import { resetPhone } from './phone';
 import { phoneNetwork } from './phoneNetwork';
@@ -9,10 +8,7 @@ import { queryClient } from '../caching/queryClient';
 import { useConnection } from '../stores/connection';
 import { endSession, useSession } from '../stores/session';
 
-global.FormData = PhoneFormData;
 http.defaults.adapter = phoneNetwork;
-// Hermes has none.
-delete Intl.PluralRules;
 
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -1,7 +1,7 @@
 import { ageOn } from '@adult-dating-chat/rules/age';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import StepPage from './StepPage';
 import { turnAwayMinor } from '../../caching/account';
@@ -13,6 +13,7 @@ import FieldError from '../common/FieldError';
 import TextField from '../common/TextField';
 
 const PARTS = ['day', 'month', 'year'];
+const AUTOFILL = Platform.OS === 'web' ? 'bday' : 'birthdate';
 
 export default function BirthStep({ page, profile, onChange }) {
   const { t, i18n } = useTranslation();
@@ -58,7 +59,7 @@ export default function BirthStep({ page, profile, onChange }) {
             onChangeText={(text) => edit(part, text)}
             onSubmitEditing={review}
             inputMode="numeric"
-            autoComplete={`birthdate-${part}`}
+            autoComplete={`${AUTOFILL}-${part}`}
             style={part === 'year' ? styles.year : styles.part}
           />
         ))}
