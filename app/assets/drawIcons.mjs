@@ -2,12 +2,12 @@
 import path from 'node:path';
 import sharp from 'sharp';
 
-// Two capsules lean together into a heart, brightest where they overlap.
-const capsule = (turn) =>
-  `<rect x="-135" y="-345" width="270" height="480" rx="135" fill="#fff" opacity="0.72"
+// Two arches lean together into a heart, brightest where they overlap.
+const arch = (turn) =>
+  `<path d="M-150 110V-150a150 150 0 0 1 300 0V110q0 40-40 40H-110q-40 0-40-40Z" fill="#fff" opacity="0.72"
      transform="rotate(${turn})"/>`;
 const heart = (scale) =>
-  `<g transform="translate(512 512) scale(${scale}) translate(0 84)">${capsule(45)}${capsule(-45)}</g>`;
+  `<g transform="translate(512 512) scale(${scale}) translate(0 45)">${arch(45)}${arch(-45)}</g>`;
 const ground = (corner) =>
   `<linearGradient id="g" x2="1" y2="1"><stop stop-color="#1D4ED8"/><stop offset="1" stop-color="#6D28D9"/></linearGradient>
    <rect width="1024" height="1024" rx="${corner}" fill="url(#g)"/>`;

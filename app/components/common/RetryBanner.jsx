@@ -10,8 +10,9 @@ import { colors } from '../../utils/theme';
 export default function RetryBanner({ onRetry }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const connection = useConnection();
-  if (isConnected(connection)) return null;
+  const connected = useConnection(isConnected);
+  const online = useConnection((connection) => connection.online);
+  if (connected) return null;
 
   return (
     <View role="alert" style={[styles.banner, { paddingTop: top }]}>
@@ -20,7 +21,7 @@ export default function RetryBanner({ onRetry }) {
         actionLabel={t('common.retry')}
         onAction={onRetry}
         style={styles.banner}>
-        {t(connection.online ? 'common.unreachable' : 'common.offline')}
+        {t(online ? 'common.unreachable' : 'common.offline')}
       </HintBox>
     </View>
   );

@@ -13,6 +13,7 @@ import FieldError from '../common/FieldError';
 import TextField from '../common/TextField';
 
 const PARTS = ['day', 'month', 'year'];
+const DATE_IN_WORDS = { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' };
 const AUTOFILL = Platform.OS === 'web' ? 'bday' : 'birthdate';
 
 export default function BirthStep({ page, profile, onChange }) {
@@ -44,7 +45,7 @@ export default function BirthStep({ page, profile, onChange }) {
   }
 
   const inWords = (birthDate) =>
-    new Date(birthDate).toLocaleDateString(i18n.language, { dateStyle: 'long', timeZone: 'UTC' });
+    new Date(birthDate).toLocaleDateString(i18n.language, DATE_IN_WORDS);
 
   return (
     <StepPage {...page} ready={filled} onContinue={review}>

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
+import { STEPS } from './steps';
 import { fetchMe } from '../../api/me';
 import { goToStep } from '../../stores/onboardingDraft';
 import { launchApp, newEmail, press, signInAs, typeInto } from '../../testing/app';
 import { libraryPhoto, phone, server } from '../../testing/phone';
-import { STEPS } from './steps';
 
 async function answer(question, choices, role = 'checkbox') {
   await press(question);

@@ -9,7 +9,6 @@ export default {
   tryAgain: 'Try again',
   loading: 'Loading',
   choose: 'Choose',
-  chosen: '{{count}} chosen',
   chosenOf: '{{count}} of {{max}} chosen',
   chooseMore_one: 'Choose 1 more',
   chooseMore_other: 'Choose {{count}} more',
