@@ -8,6 +8,7 @@ import matching from './matching';
 import onboarding from './onboarding';
 import profileForm from './profileForm';
 import safetyRules from './safetyRules';
+import vip from './vip';
 import vocabulary from './vocabulary';
 
 const refusals = Object.fromEntries(
@@ -24,5 +25,6 @@ export default {
   profileForm,
   refusals,
   safetyRules,
+  vip,
   vocabulary,
 };
