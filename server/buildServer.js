@@ -5,6 +5,7 @@ import { moderatorAddresses } from './auth/addresses.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { guardRoutes } from './auth/guardRoutes.js';
 import { guardSockets } from './auth/guardSockets.js';
+import { chatRoutes } from './chat/chatRoutes.js';
 import { discoverRoutes } from './matching/discoverRoutes.js';
 import { followMembers } from './matching/index/followMembers.js';
 import { matchRoutes } from './matching/matchRoutes.js';
@@ -19,8 +20,18 @@ import { createKeyedHash } from './platform/keyedHash.js';
 import { createLive } from './platform/live.js';
 import { SettingsError } from './platform/settings.js';
 import { serveWebApp } from './platform/webApp.js';
+import { billingRoutes } from './vip/billingRoutes.js';
 
-const ROUTES = [healthRoutes, authRoutes, memberRoutes, mediaRoutes, discoverRoutes, matchRoutes];
+const ROUTES = [
+  healthRoutes,
+  authRoutes,
+  memberRoutes,
+  mediaRoutes,
+  discoverRoutes,
+  matchRoutes,
+  chatRoutes,
+  billingRoutes,
+];
 
 async function createServices(app, { settings, clock, codeSenders, afterEdit }) {
   const moderators = moderatorAddresses(settings.moderators);
