@@ -6,12 +6,14 @@ import { authRoutes } from './auth/authRoutes.js';
 import { guardRoutes } from './auth/guardRoutes.js';
 import { guardSockets } from './auth/guardSockets.js';
 import { chatRoutes } from './chat/chatRoutes.js';
+import { deletionRoutes } from './deletion/deletionRoutes.js';
 import { discoverRoutes } from './matching/discoverRoutes.js';
 import { followMembers } from './matching/index/followMembers.js';
 import { matchRoutes } from './matching/matchRoutes.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
 import { holdsSampleMembers } from './members/memberQueries.js';
 import { memberRoutes } from './members/memberRoutes.js';
+import { moderationRoutes } from './moderation/moderationRoutes.js';
 import { openDatabase } from './platform/database/openDatabase.js';
 import { createFileStore } from './platform/fileStore.js';
 import { healthRoutes } from './platform/healthRoutes.js';
@@ -20,6 +22,7 @@ import { createKeyedHash } from './platform/keyedHash.js';
 import { createLive } from './platform/live.js';
 import { SettingsError } from './platform/settings.js';
 import { serveWebApp } from './platform/webApp.js';
+import { safetyRoutes } from './safety/safetyRoutes.js';
 import { billingRoutes } from './vip/billingRoutes.js';
 
 const ROUTES = [
@@ -31,6 +34,9 @@ const ROUTES = [
   matchRoutes,
   chatRoutes,
   billingRoutes,
+  safetyRoutes,
+  moderationRoutes,
+  deletionRoutes,
 ];
 
 async function createServices(app, { settings, clock, codeSenders, afterEdit }) {

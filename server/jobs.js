@@ -3,10 +3,19 @@ import { sql } from 'kysely';
 
 import { forgetIdleSessions } from './auth/sessions.js';
 import { forgetSignInTraces } from './auth/signIn.js';
+import { clearEndedChats, forgetSpentHashes, wipeDeletedAccounts } from './deletion/retention.js';
 import { discardMedia } from './media/mediaOperations.js';
 import { eraseAbandonedSignUps } from './members/abandonedSignUps.js';
 
-const TIDYING = [eraseAbandonedSignUps, forgetIdleSessions, forgetSignInTraces, discardMedia];
+const TIDYING = [
+  eraseAbandonedSignUps,
+  forgetIdleSessions,
+  forgetSignInTraces,
+  clearEndedChats,
+  wipeDeletedAccounts,
+  forgetSpentHashes,
+  discardMedia,
+];
 
 // A quiet process would otherwise make its next deck wait for a long backlog of changes.
 const keepIndexWarm = ({ members }) => members.refresh();

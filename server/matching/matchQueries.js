@@ -33,6 +33,12 @@ export const endMatchOfPair = (db, one, other, now) => endMatches(db, ofPair(one
 
 export const endMatchesOf = (db, id, now) => endMatches(db, sql`${id} in (user_a, user_b)`, now);
 
+export const findActiveSides = (db, userId) =>
+  allRows(
+    db,
+    sql`select id, other_id from match_sides where user_id = ${userId} and state = 'active'`
+  );
+
 export const findSide = (db, userId, id) =>
   firstRow(db, sql`select * from match_sides where id = ${id} and user_id = ${userId}`);
 

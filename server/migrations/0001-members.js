@@ -91,6 +91,7 @@ create table sanctions (
   suspended_until timestamptz,
   reason text
 );
+create index sanctions_lapsing on sanctions (suspended_until) where not banned;
 
 create table notices (
   id uuid primary key default gen_random_uuid(),

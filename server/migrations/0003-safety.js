@@ -4,10 +4,13 @@ create table blocks (
   id uuid not null default gen_random_uuid(),
   blocker_id uuid not null references users on delete cascade,
   blocked_hash text not null,
+  -- The account that was blocked, so that the list never names a later one at that address.
+  blocked_id uuid references users on delete set null,
   created_at timestamptz not null,
   primary key (blocker_id, blocked_hash)
 );
 create index blocks_by_blocked on blocks (blocked_hash);
+create index blocks_by_account on blocks (blocked_id);
 create index blocks_list on blocks (blocker_id, created_at, id);
 
 create table reports (
@@ -31,6 +34,8 @@ create index reports_dismissed on reports (reported_hash, reporter_hash) where s
 create index reports_queue on reports (priority, created_at, id) where state = 'open';
 create index reports_by_reporter on reports (reporter_id);
 create index reports_by_reported on reports (reported_id);
+create index reports_to_forget on reports (id)
+  where state <> 'open' and (reporter_id is null or reported_id is null);
 
 -- The photos in a report's evidence, kept while it is open.
 create table report_media (

@@ -1,0 +1,26 @@
+import { decide } from './decisions.js';
+import { listQueue, QUEUES } from './queues.js';
+import { noContent } from '../platform/httpServer.js';
+import { parseId } from '../platform/parse.js';
+import { Refusal } from '../platform/refusal.js';
+
+function queueIn({ queue }) {
+  if (!Object.hasOwn(QUEUES, queue)) throw new Refusal('not_found');
+  return queue;
+}
+
+export async function moderationRoutes(app, services) {
+  const config = { access: 'moderator' };
+
+  app.get('/moderation/:queue', { config }, ({ member, params, query }) =>
+    listQueue(services, member, queueIn(params), query)
+  );
+
+  app.post(
+    '/moderation/:queue/:id',
+    { config },
+    noContent(({ member, params, body }) =>
+      decide(services, member, { queue: queueIn(params), itemId: parseId(params.id) }, body)
+    )
+  );
+}
