@@ -7,7 +7,6 @@ import { installIfStale } from './install.js';
 import { APP, ROOT, run, runExpo } from './run.js';
 import { buildWebIfStale } from './webBuild.js';
 
-
 // Each test file runs a server and a database, and some a browser.
 const FILES_AT_ONCE = Math.min(3, availableParallelism());
 const BROWSERS_AT_ONCE = Math.min(2, Math.ceil(availableParallelism() / 2));

@@ -6,6 +6,7 @@ import { jobsFor } from './jobs.js';
 import { createCodeSenders } from './platform/codeSenders.js';
 import { readSettings, SettingsError } from './platform/settings.js';
 import { startJobs } from './platform/startJobs.js';
+import { offerSamples } from './trial/offerSamples.js';
 
 const SHUTDOWN_GRACE = 10 * SECOND;
 
@@ -14,6 +15,7 @@ async function serve(settings) {
     settings,
     clock: Date,
     codeSenders: createCodeSenders(settings),
+    afterEdit: settings.sampleMembers ? offerSamples : undefined,
   });
   await app.listen({ port: settings.port, host: settings.host });
   const stopJobs = startJobs(jobsFor(services), app.log);
