@@ -72,7 +72,10 @@ export default defineConfig([
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // The resolver does not read a package's `exports` map.
-      'import/no-unresolved': ['error', { ignore: ['^eslint/config$', '^expo-status-bar$', '^@electric-sql/'] }],
+      'import/no-unresolved': [
+        'error',
+        { ignore: ['^eslint/config$', '^expo-status-bar$', '^@electric-sql/'] },
+      ],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
     },
   },
