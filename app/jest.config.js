@@ -7,7 +7,11 @@ const nodeBuildOf = (name, file) =>
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testEnvironment: '<rootDir>/testing/environment.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/testing/nativeModules.js',
+    '<rootDir>/testing/chatModules.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   moduleNameMapper: { '^axios$': nodeBuildOf('axios', 'dist/node/axios.cjs') },
 });

@@ -1,6 +1,6 @@
 import { mixed, object } from 'yup';
 
-import { choice, text, uuid } from './fields.js';
+import { choice, text, uuid, wholeNumber } from './fields.js';
 import { storageKeySchema } from './profile.js';
 import { MESSAGE_LENGTH } from '../limits.js';
 
@@ -15,4 +15,13 @@ export const messageSchema = object({
   kind: choice(['text', 'photo']),
   body: onlyFor('text', messageBodySchema),
   photoKey: onlyFor('photo', storageKeySchema),
+});
+
+const seq = (code) => wholeNumber({ min: 0, max: 2 ** 31 - 1 }, code);
+
+export const readMarkSchema = object({ matchId: uuid(), seq: seq('invalid_request').required() });
+
+export const messageRangeSchema = object({
+  after: seq('cursor_invalid'),
+  before: seq('cursor_invalid'),
 });
