@@ -112,6 +112,7 @@ test('it resumes where it was left, falls back to a city, and survives a failed 
   await assertAccessible(page);
   await restoreApi();
   await button(page, 'Accept and start').click();
+  await button(page, 'Browse first').click();
   await page.getByRole('tablist').waitFor();
 
   const { displayName, location } = await saved();

@@ -88,5 +88,6 @@ export async function onboard(page) {
   await button(page, 'Use my location').click();
   await proceed(page);
   await button(page, 'Accept and start').click();
+  await button(page, 'Browse first').click();
   await page.getByRole('tablist').waitFor();
 }

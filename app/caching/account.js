@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { putProfile } from '../api/me';
+import { adoptUser, refreshMe } from './me';
+import { deleteMe, deleteNotice, postSelfie, putPaused, putProfile } from '../api/me';
+import { uploadPhoto } from '../api/media';
 import { fetchHealth, revokeToken, verifyCode } from '../api/signIn';
 import { endSession, flagUnderage, startSession, useSession } from '../stores/session';
 
@@ -22,6 +24,18 @@ export async function turnAwayMinor(birthDate) {
   await putProfile({ birthDate }).catch(() => {});
   await endSession();
 }
+
+export async function deleteAccount() {
+  await deleteMe();
+  await endSession();
+}
+
+export const setPaused = (paused) => adoptUser(putPaused(paused));
+
+export const submitSelfie = async (selfie) => adoptUser(postSelfie(await uploadPhoto(selfie)));
+
+/** If the server cannot be told, the notice is shown again at the next launch. */
+export const acknowledgeNotice = (id) => deleteNotice(id).then(refreshMe, () => {});
 
 export const useIsTrial = () =>
   useQuery({ queryKey: ['health'], queryFn: fetchHealth }).data?.trial === true;

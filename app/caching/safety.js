@@ -1,10 +1,25 @@
 import { useDeckStore } from './deckStore';
 import { usePagedList } from './pagedList';
 import { queryClient } from './queryClient';
-import { deleteBlock, deleteMatch, fetchBlocks, fetchPastMatches, postBlock } from '../api/safety';
+import { swipe } from './swipeQueue';
+import {
+  deleteBlock,
+  deleteMatch,
+  fetchBlocks,
+  fetchPastMatches,
+  postBlock,
+  postReport,
+} from '../api/safety';
 
 // Matches, likes, the deck and the lists in Settings can all show the person concerned.
 const refreshPeople = () => queryClient.invalidateQueries();
+
+/** With `passCard`, the reported person's card also leaves the deck as a pass. */
+export async function reportMember(report, { passCard }) {
+  await postReport(report);
+  const card = useDeckStore.getState().cards.find(({ id }) => id === report.userId);
+  if (passCard && card) swipe(card, 'pass');
+}
 
 export async function blockMember(userId) {
   await postBlock(userId);

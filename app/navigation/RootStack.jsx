@@ -1,11 +1,14 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 
 import MemberTabs from './MemberTabs';
 import { memberScreens, memberWatchers } from './features';
 import { underageScreens, visitorScreens } from '../components/auth/routes';
+import { screens as moderatorScreens } from '../components/moderation/routes';
 import { newcomerScreens } from '../components/onboarding/routes';
-import { useSession } from '../stores/session';
+import { sanctionedScreens } from '../components/settings/routes';
+import { isSanctioned, useSession } from '../stores/session';
 import { colors } from '../utils/theme';
 
 const Stack = createNativeStackNavigator();
@@ -15,6 +18,8 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 const SCREENS = {
   underage: underageScreens,
   visitor: visitorScreens,
+  sanctioned: sanctionedScreens,
+  moderator: moderatorScreens,
   newcomer: newcomerScreens,
   member: [{ name: 'Tabs', component: MemberTabs }, ...memberScreens],
 };
@@ -22,14 +27,27 @@ const SCREENS = {
 function stageOf({ underage, user }) {
   if (underage) return 'underage';
   if (!user) return 'visitor';
-  return user.onboarded ? 'member' : 'newcomer';
+  if (isSanctioned(user)) return 'sanctioned';
+  if (user.onboarded) return 'member';
+  return user.role === 'moderator' ? 'moderator' : 'newcomer';
+}
+
+/** A stage opens on its first screen, except that onboarding hands over to age verification. */
+function useOpeningScreen(stage) {
+  const [opening, setOpening] = useState({ stage });
+  if (opening.stage !== stage) {
+    const justOnboarded = opening.stage === 'newcomer' && stage === 'member';
+    setOpening({ stage, screen: justOnboarded ? 'Verification' : undefined });
+  }
+  return opening.screen;
 }
 
 export default function RootStack() {
   const stage = useSession(stageOf);
+  const openingScreen = useOpeningScreen(stage);
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={openingScreen} screenOptions={{ headerShown: false }}>
         {SCREENS[stage].map((screen) => (
           <Stack.Screen key={screen.name} navigationKey={stage} {...screen} />
         ))}

@@ -29,6 +29,9 @@ export const { setUser } = useSession.getState();
 
 export const isSanctioned = (user) => user.status === 'suspended' || user.status === 'banned';
 
+export const mainPhotoKey = ({ user }) =>
+  user?.photos.find(({ moderation }) => moderation !== 'removed')?.storageKey;
+
 /** Runs `clear` whenever the device must forget its member. Returns the way to unsubscribe. */
 export function onMemberCleared(clear) {
   clearers.add(clear);

@@ -73,6 +73,14 @@ jest.mock('expo-image', () => ({
 }));
 
 jest.mock('expo-image-picker', () => ({
+  CameraType: { front: 'front' },
+  requestCameraPermissionsAsync: async () => ({
+    granted: mockPhone.cameraPermission === 'granted',
+  }),
+  launchCameraAsync: async () => ({
+    canceled: !mockPhone.selfie,
+    assets: mockPhone.selfie && [mockPhone.selfie],
+  }),
   async launchImageLibraryAsync() {
     const assets = mockPhone.photosToPick.splice(0);
     return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };

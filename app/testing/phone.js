@@ -13,6 +13,8 @@ export function resetPhone() {
     locationPermission: 'undetermined',
     answerToLocationPrompt: 'denied',
     findPosition: async () => ({ latitude: 38.72, longitude: -9.14 }),
+    cameraPermission: 'granted',
+    selfie: null,
     photosToPick: [],
     uploads: [],
   });

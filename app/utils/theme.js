@@ -58,4 +58,23 @@ export const shadows = {
   floating: { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.12)' },
 };
 
+/** The white outlined card of a row or a block of text. */
+export const panel = {
+  paddingHorizontal: space.lg,
+  paddingVertical: space.md,
+  borderRadius: radius.control,
+  borderWidth: 1,
+  borderColor: colors.line,
+  backgroundColor: colors.surface,
+  ...shadows.card,
+};
+
+export const panelRow = {
+  ...panel,
+  minHeight: sizes.row,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+};
+
 export const opacity = { pressed: 0.7, disabled: 0.4 };

@@ -1,33 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Photo from './Photo';
 import Touchable from './Touchable';
 import Wordmark from './Wordmark';
-import { useSession } from '../../stores/session';
+import { mainPhotoKey, useSession } from '../../stores/session';
 import { radius, sizes, space } from '../../utils/theme';
 
-/** The wordmark, then `children` as actions, then the member's own photo. */
-export default function BrandHeader({ onAvatarPress, children }) {
+/** The wordmark, then `children` as actions, then the member's own photo, which leads to Profile. */
+export default function BrandHeader({ children }) {
   const { t } = useTranslation();
-  const storageKey = useSession(
-    ({ user }) => user?.photos.find(({ moderation }) => moderation !== 'removed')?.storageKey
-  );
-  const avatar = <Photo storageKey={storageKey} compact style={styles.avatar} />;
+  const navigation = useNavigation();
+  const storageKey = useSession(mainPhotoKey);
 
   return (
     <View style={styles.header}>
       <Wordmark role="heading" size={22} numberOfLines={1} style={styles.wordmark} />
       {children}
-      {onAvatarPress ? (
-        <Touchable label={t('common.yourProfile')} onPress={onAvatarPress} style={styles.slot}>
-          {avatar}
-        </Touchable>
-      ) : (
-        <View aria-hidden style={styles.slot}>
-          {avatar}
-        </View>
-      )}
+      <Touchable
+        label={t('common.yourProfile')}
+        onPress={() => navigation.navigate('Profile')}
+        style={styles.slot}>
+        <Photo storageKey={storageKey} compact style={styles.avatar} />
+      </Touchable>
     </View>
   );
 }

@@ -5,9 +5,15 @@ import Text from './Text';
 import Touchable from './Touchable';
 import { colors, radius, sizes, space } from '../../utils/theme';
 
-const INK = { primary: 'onAccent', secondary: 'text', danger: 'onAccent', plain: 'accent' };
+const INK = {
+  primary: 'onAccent',
+  secondary: 'text',
+  danger: 'onAccent',
+  plain: 'accent',
+  warning: 'danger',
+};
 
-/** `variant` is primary, secondary, danger or plain. While `busy` it spins and ignores presses. */
+/** `variant` is primary, secondary, danger, plain or warning. While `busy` it spins and ignores presses. */
 export default function Button({
   label,
   onPress,

@@ -19,13 +19,20 @@ export function prefetchPhotos(storageKeys) {
 /**
  * A stored photo filling `style`; without a `storageKey`, a placeholder that says it awaits review.
  * `label` describes it. `compact` leaves out the placeholder's words, for avatars.
+ * `fit` is 'contain' where nothing may be cropped.
  */
-export default function Photo({ storageKey, label, compact, style }) {
+export default function Photo({ storageKey, label, compact, fit = 'cover', style }) {
   const { t } = useTranslation();
   return (
     <View style={[styles.frame, style]}>
       {storageKey ? (
-        <StoredPhoto key={storageKey} storageKey={storageKey} label={label} compact={compact} />
+        <StoredPhoto
+          key={storageKey}
+          storageKey={storageKey}
+          label={label}
+          compact={compact}
+          fit={fit}
+        />
       ) : (
         <Placeholder icon="person" words={t('common.photoAwaitsReview')} compact={compact} />
       )}
@@ -33,7 +40,7 @@ export default function Photo({ storageKey, label, compact, style }) {
   );
 }
 
-function StoredPhoto({ storageKey, label = '', compact }) {
+function StoredPhoto({ storageKey, label = '', compact, fit }) {
   const { t } = useTranslation();
   const token = useSession((session) => session.token);
   const connected = useConnection(isConnected);
@@ -66,7 +73,7 @@ function StoredPhoto({ storageKey, label = '', compact }) {
       source={source}
       accessible={Boolean(label)}
       accessibilityLabel={label}
-      contentFit="cover"
+      contentFit={fit}
       cachePolicy="memory-disk"
       draggable={false}
       onError={() => setFailed(true)}

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Tag from './Tag';
 import Text from './Text';
 import Touchable from './Touchable';
-import { colors, radius, shadows, sizes, space } from '../../utils/theme';
+import { panelRow } from '../../utils/theme';
 
 /** A `question` and its `answer` in indigo, or a `placeholder`. `locked` marks it as VIP only. */
 export default function QuestionRow({ question, answer, placeholder, locked, style, ...props }) {
@@ -14,7 +14,7 @@ export default function QuestionRow({ question, answer, placeholder, locked, sty
   return (
     <Touchable
       label={`${question} ${locked ? t('common.vipOnly') : shown}`}
-      style={[styles.row, style]}
+      style={[panelRow, style]}
       {...props}>
       <View style={styles.words}>
         <Text variant="label">{question}</Text>
@@ -32,18 +32,5 @@ export default function QuestionRow({ question, answer, placeholder, locked, sty
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.surface,
-    ...shadows.card,
-  },
   words: { flex: 1, gap: 2 },
 });

@@ -23,6 +23,8 @@ export default function Screen({ header, footer, scroll, style, contentStyle, ch
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + space.xxl}
           keyboardShouldPersistTaps="handled"
+          // A page of text alone must scroll by keyboard too.
+          tabIndex={0}
           style={styles.fill}
           contentContainerStyle={[styles.scrolled, contentStyle]}>
           {children}

@@ -47,6 +47,7 @@ test('a newcomer signs in with a local phone number and makes a profile', async 
   await press('Use my location');
   await press('Continue');
   await press('Accept and start');
+  await press('Browse first');
   await screen.findAllByRole('tab');
 
   expect(await fetchMe()).toMatchObject({

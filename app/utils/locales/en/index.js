@@ -5,9 +5,13 @@ import chat from './chat';
 import common from './common';
 import failures from './failures';
 import matching from './matching';
+import moderation from './moderation';
 import onboarding from './onboarding';
+import profile from './profile';
 import profileForm from './profileForm';
+import safety from './safety';
 import safetyRules from './safetyRules';
+import settings from './settings';
 import vip from './vip';
 import vocabulary from './vocabulary';
 
@@ -21,10 +25,14 @@ export default {
   common,
   failures,
   matching,
+  moderation,
   onboarding,
+  profile,
   profileForm,
   refusals,
+  safety,
   safetyRules,
+  settings,
   vip,
   vocabulary,
 };

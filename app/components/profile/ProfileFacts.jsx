@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, shadows, space } from '../../utils/theme';
+import { labelOf, labelsOf } from '../../utils/vocabulary';
+import Text from '../common/Text';
+
+/** What the member has said about themselves, a strip for each answer. */
+export default function ProfileFacts({ user }) {
+  const { t } = useTranslation();
+  const facts = Object.entries({
+    intention: labelOf(user.intention),
+    interests: labelsOf(user.interests),
+    lifestyle: labelsOf(user.lifestyle),
+    bio: user.bio,
+  }).filter(([, answer]) => answer);
+
+  return (
+    <View style={styles.facts}>
+      {facts.map(([name, answer]) => (
+        <View key={name} style={styles.strip}>
+          <View style={styles.tile}>
+            <Text variant="smallLabel" color="accent" centered>
+              {t(`profile.facts.${name}`)}
+            </Text>
+          </View>
+          <Text variant="small" style={styles.answer}>
+            {answer}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.sm },
+  strip: {
+    flexDirection: 'row',
+    borderRadius: radius.control,
+    backgroundColor: colors.accentStrip,
+  },
+  tile: {
+    minWidth: 88,
+    justifyContent: 'center',
+    padding: space.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+  answer: { flex: 1, padding: space.md },
+});
