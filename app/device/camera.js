@@ -1,4 +1,4 @@
-import { CameraType, launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
 import { AppError } from '../utils/errors';
 
@@ -8,7 +8,7 @@ export async function takeSelfie() {
   if (!granted) throw new AppError('camera_denied');
   const { assets } = await launchCameraAsync({
     mediaTypes: ['images'],
-    cameraType: CameraType.front,
+    cameraType: 'front',
   }).catch(() => {
     throw new AppError('camera_failed');
   });

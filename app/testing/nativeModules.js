@@ -73,7 +73,6 @@ jest.mock('expo-image', () => ({
 }));
 
 jest.mock('expo-image-picker', () => ({
-  CameraType: { front: 'front' },
   requestCameraPermissionsAsync: async () => ({
     granted: mockPhone.cameraPermission === 'granted',
   }),

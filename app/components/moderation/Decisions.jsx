@@ -15,6 +15,7 @@ import Sheet from '../common/Sheet';
 const FOR_REPORTS = ['warn', 'suspend', 'ban', 'dismiss'];
 const FOR_PICTURES = ['reject', 'ban', 'approve'];
 const IN_MEMBERS_FAVOUR = ['approve', 'dismiss'];
+const CLOSED_ELSEWHERE = ['already_decided', 'not_found'];
 
 /** What a moderator can do with `item`. Whatever goes against the member asks for a reason first. */
 export default function Decisions({ queue, item, onClosed }) {
@@ -32,7 +33,7 @@ export default function Decisions({ queue, item, onClosed }) {
   const decide = (verdict) =>
     deciding.mutate(verdict, {
       onSuccess: () => closeCase(t(`decisions.${verdict.decision}.done`)),
-      onError: (error) => error.code === 'already_decided' && closeCase(errorText(error)),
+      onError: (error) => CLOSED_ELSEWHERE.includes(error.code) && closeCase(errorText(error)),
     });
 
   const failure = <FieldError>{deciding.error && errorText(deciding.error)}</FieldError>;

@@ -18,7 +18,7 @@ export default function PeoplePage({ page, icon, query, dateField, onAction, chi
   const action = t(`${page}.action`);
 
   function renderPerson({ item }) {
-    const displayName = item.displayName ?? t('formerMember');
+    const displayName = item.displayName ?? t('deletedAccount');
     return (
       <View style={panelRow}>
         <View style={styles.words}>

@@ -31,7 +31,7 @@ export default {
     since: 'Ended {{day}}',
     action: 'Report',
   },
-  formerMember: 'Former member',
+  deletedAccount: 'Deleted account',
   rules: { title: 'Safety rules', hint: 'What everyone here agrees to' },
   signedInAs: 'Signed in as {{address}}',
   signOut: {
