@@ -44,5 +44,9 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
   ],
-  extra: { apiUrl: process.env.API_URL, apiPort: Number(process.env.PORT ?? 3000) },
+  extra: {
+    apiUrl: process.env.API_URL,
+    apiPort: Number(process.env.PORT ?? 3000),
+    sentryDsn: process.env.SENTRY_DSN,
+  },
 };

@@ -1,17 +1,14 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { adoptUser } from './me';
 import { countPeople } from '../api/discover';
 import { putPreferences } from '../api/preferences';
-import { useSession } from '../stores/session';
 
 const PAUSE_IN_EDITING_MS = 200;
 
 export const useSavePreferences = () =>
-  useMutation({
-    mutationFn: putPreferences,
-    onSuccess: (user) => useSession.getState().setUser(user),
-  });
+  useMutation({ mutationFn: (preferences) => adoptUser(putPreferences(preferences)) });
 
 /** How many people a draft of the preferences would offer. `count` lags until `settled`. */
 export function usePeopleCount(draft) {

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Icon from './Icon';
 import { colors, radius, space } from '../../utils/theme';
 
-/** An `icon` on a pale disc, with `children` beside it. */
-export default function IconLine({ icon, children }) {
+/** An `icon` on a pale disc, `gold` for VIP, with `children` beside it. */
+export default function IconLine({ icon, gold, children }) {
   return (
     <View style={styles.line}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={20} color="accent" />
+      <View style={[styles.disc, gold && styles.gold]}>
+        <Icon name={icon} size={20} color={gold ? 'gold' : 'accent'} />
       </View>
       <View style={styles.words}>{children}</View>
     </View>
@@ -25,5 +25,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.accentWash,
   },
+  gold: { backgroundColor: colors.goldWash },
   words: { flex: 1, justifyContent: 'center' },
 });

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import BoostButton from './boost/BoostButton';
 import CardStack from './deck/CardStack';
 import DeckActions from './deck/DeckActions';
 import DeckNotice from './deck/DeckNotice';
@@ -38,6 +39,7 @@ export default function DiscoverScreen({ navigation }) {
       contentStyle={styles.content}
       header={
         <BrandHeader>
+          <BoostButton />
           <IconButton
             icon="options-outline"
             label={t('matching.filters.title')}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { factsOf } from './cardWords';
 import { fonts, space } from '../../../utils/theme';
 import Icon from '../../common/Icon';
 import Tag from '../../common/Tag';
 import Text from '../../common/Text';
+import { factsOf } from '../../common/cardWords';
 
 // The caption shares a fixed height with the photo; the details give it all at any size.
 const OVER_PHOTO = { color: 'onAccent', maxFontSizeMultiplier: 1.4 };

@@ -10,6 +10,8 @@ import Photo, { prefetchPhotos } from '../../common/Photo';
 // Under the caption the shade is dark enough for white text on a white photo.
 const shade = (alpha) => `${colors.text}${alpha}`;
 
+const PLACEHOLDER_ROOM = 220;
+
 const SIDES = [
   { step: -1, labelKey: 'matching.card.previousPhoto', icon: 'chevron-back' },
   { step: 1, labelKey: 'matching.card.nextPhoto', icon: 'chevron-forward' },
@@ -23,6 +25,7 @@ export default function PhotoPager({ card, active = true, wasDragged, style, chi
   const { t } = useTranslation();
   const { photos, displayName } = card;
   const [turns, setTurns] = useState(0);
+  const [cramped, setCramped] = useState(false);
   const total = photos.length;
   const page = ((turns % total) + total) % total;
 
@@ -31,9 +34,12 @@ export default function PhotoPager({ card, active = true, wasDragged, style, chi
   }, [active, photos]);
 
   return (
-    <View style={style}>
+    <View
+      style={style}
+      onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < PLACEHOLDER_ROOM)}>
       <Photo
         storageKey={photos[page]}
+        compact={cramped}
         label={t('matching.card.photo', { name: displayName, number: page + 1, total })}
         style={[StyleSheet.absoluteFill, total === 0 && styles.aboveCaption]}
       />

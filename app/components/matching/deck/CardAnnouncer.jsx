@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import Text from '../../common/Text';
-import { spokenCard } from '../common/cardWords';
+import { spokenCard } from '../../common/cardWords';
 
 /** Reads each new top card aloud, so that a screen reader's focus can stay on Like and Pass. */
 export default function CardAnnouncer({ card }) {

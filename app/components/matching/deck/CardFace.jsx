@@ -1,23 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space } from '../../../utils/theme';
+import { colors, radius, space } from '../../../utils/theme';
 import Icon from '../../common/Icon';
+import IconButton from '../../common/IconButton';
+import TagList, { TAG_GAP } from '../../common/TagList';
 import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
 import CardCaption from '../common/CardCaption';
 import Meter from '../common/Meter';
 import PhotoPager from '../common/PhotoPager';
-import TagList, { TAG_GAP } from '../common/TagList';
 
 const USUAL_TAG_HEIGHT = 26;
 
 /** What a card shows. `tagRows` whole rows of interests fit; the details hold the rest. */
 function CardFace({ card, active, tagRows, wasDragged, onDetails }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [tagHeight, setTagHeight] = useState(USUAL_TAG_HEIGHT);
   const inCommon = t('matching.card.inCommon', { percent: card.compatibility });
+  const report = () =>
+    navigation.navigate('Report', {
+      userId: card.id,
+      displayName: card.displayName,
+      fromDiscover: true,
+    });
 
   return (
     <View style={styles.face}>
@@ -43,6 +52,15 @@ function CardFace({ card, active, tagRows, wasDragged, onDetails }) {
           style={[styles.tags, { maxHeight: tagRows * (tagHeight + TAG_GAP) - TAG_GAP }]}
         />
       </Touchable>
+      <IconButton
+        icon="flag-outline"
+        size={18}
+        color="onAccent"
+        label={t('matching.actions.report')}
+        tabIndex={active ? 0 : -1}
+        onPress={() => !wasDragged() && report()}
+        style={styles.report}
+      />
     </View>
   );
 }
@@ -52,6 +70,7 @@ export default memo(CardFace);
 const styles = StyleSheet.create({
   face: { flex: 1, overflow: 'hidden', borderRadius: radius.card },
   photos: { flex: 1 },
+  report: { position: 'absolute', top: space.sm, right: space.sm, backgroundColor: colors.scrim },
   foot: { gap: 10, paddingHorizontal: space.lg, paddingVertical: space.md },
   scoreRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   meter: { flex: 1 },

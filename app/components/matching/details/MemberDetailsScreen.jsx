@@ -2,30 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Compatibility from './Compatibility';
+import SafetyActions from './SafetyActions';
 import { useDeckStore } from '../../../caching/deckStore';
 import { swipe } from '../../../caching/swipeQueue';
 import { colors, space } from '../../../utils/theme';
 import Button from '../../common/Button';
 import HintBox from '../../common/HintBox';
 import IconButton from '../../common/IconButton';
+import TagList from '../../common/TagList';
 import Text from '../../common/Text';
 import CardCaption from '../common/CardCaption';
 import Overlay from '../common/Overlay';
 import PhotoPager from '../common/PhotoPager';
-import TagList from '../common/TagList';
 
 const PHOTO_SHARE_OF_SCREEN = 0.42;
 
-/** Params: a `card`, and `swipeable` to offer Like and Pass while it is in the deck. */
+/** Params: a `card`, and to offer Like and Pass, `swipeable` from the deck or `admirer` from Likes. */
 export default function MemberDetailsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { card, swipeable } = route.params;
+  const { card, swipeable, admirer } = route.params;
   const { height } = useWindowDimensions();
   const inDeck = useDeckStore((deck) => deck.cards.some(({ id }) => id === card.id));
   const close = () => navigation.goBack();
   const choice = (action) => ({
     label: t(`matching.actions.${action}`),
-    disabled: !inDeck,
+    disabled: !inDeck && !admirer,
     style: styles.choice,
     onPress() {
       close();
@@ -47,7 +48,7 @@ export default function MemberDetailsScreen({ navigation, route }) {
         />
       }
       footer={
-        swipeable && (
+        (swipeable || admirer) && (
           <View style={styles.choices}>
             <Button variant="secondary" icon="close" {...choice('pass')} />
             <Button icon="heart" {...choice('like')} />
@@ -71,6 +72,7 @@ export default function MemberDetailsScreen({ navigation, route }) {
           tags={card.lifestyle}
           shared={card.sharedLifestyle}
         />
+        <SafetyActions card={card} fromDiscover={swipeable} />
       </View>
     </Overlay>
   );

@@ -2,7 +2,7 @@ import { compareProfiles, WEIGHTS } from '@adult-dating-chat/rules/matching/comp
 
 import i18n from '../../../utils/i18n';
 import { labelOf, labelsOf } from '../../../utils/vocabulary';
-import { sharedInterestsOf } from '../common/cardWords';
+import { sharedInterestsOf } from '../../common/cardWords';
 
 const say = (key, values) => i18n.t(`matching.why.${key}`, values);
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import PeopleCount from './PeopleCount';
 import ValueSlider from './ValueSlider';
+import VipFilters from './VipFilters';
 import { useSavePreferences } from '../../../caching/preferences';
 import { closeFilters, editFilters, useFilters } from '../../../stores/filters';
 import { errorText } from '../../../utils/errors';
@@ -50,6 +51,7 @@ function OpenFilterSheet({ draft }) {
           onChange={(value) => editFilters({ [name]: value })}
         />
       ))}
+      <VipFilters filters={draft.vipFilters} />
     </Sheet>
   );
 }

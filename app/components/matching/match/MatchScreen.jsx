@@ -8,9 +8,9 @@ import { feelMatch } from '../../../device/haptics';
 import { space } from '../../../utils/theme';
 import Button from '../../common/Button';
 import Tag from '../../common/Tag';
+import TagList from '../../common/TagList';
 import Text from '../../common/Text';
 import Overlay from '../common/Overlay';
-import TagList from '../common/TagList';
 
 const TAGS_SHOWN = 3;
 
@@ -36,7 +36,16 @@ export default function MatchScreen({ navigation, route }) {
     <Overlay
       label={t('matching.match.headline')}
       onClose={goOn}
-      footer={<Button label={t('matching.keepBrowsing')} onPress={goOn} />}>
+      footer={
+        <>
+          <Button
+            icon="chatbubble-ellipses"
+            label={t('matching.match.sayHi')}
+            onPress={() => navigation.replace('Chat', { matchId: id })}
+          />
+          <Button variant="secondary" label={t('matching.keepBrowsing')} onPress={goOn} />
+        </>
+      }>
       <View style={styles.body}>
         <MatchPortraits key={id} member={member} />
         <Text

@@ -1,7 +1,14 @@
 export default {
   tab: 'Discover',
   keepBrowsing: 'Keep browsing',
-  actions: { like: 'Like', pass: 'Pass', undo: 'Undo last pass', details: 'View profile' },
+  actions: {
+    like: 'Like',
+    pass: 'Pass',
+    undo: 'Undo last pass',
+    details: 'View profile',
+    report: 'Report',
+    block: 'Block',
+  },
   card: {
     label: '{{name}}’s card',
     photo: '{{name}}, photo {{number}} of {{total}}',
@@ -43,6 +50,10 @@ export default {
   details: {
     title: 'About {{name}}',
     sample: 'A sample for trying the app, not a real person.',
+    blockTitle: 'Block {{name}}?',
+    blockMessage:
+      'You won’t see each other again, and any chat between you ends. They are not told.',
+    blocked: '{{name}} is blocked.',
   },
   why: {
     interests: 'Interests',
@@ -92,5 +103,9 @@ export default {
     openSettings: 'Open settings',
     browserSettings: 'You can allow location in your browser’s settings for this site.',
   },
-  match: { headline: 'It’s a match!', mutual: 'You and {{name}} like each other.' },
+  match: {
+    headline: 'It’s a match!',
+    mutual: 'You and {{name}} like each other.',
+    sayHi: 'Say hi',
+  },
 };

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { labelOf } from '../../../utils/vocabulary';
-import Tag from '../../common/Tag';
+import Tag from './Tag';
+import { labelOf } from '../../utils/vocabulary';
 
 export const TAG_GAP = 6;
 

@@ -1,5 +1,5 @@
-import i18n from '../../../utils/i18n';
-import { labelOf, labelsOf } from '../../../utils/vocabulary';
+import i18n from '../../utils/i18n';
+import { labelOf, labelsOf } from '../../utils/vocabulary';
 
 export const factsOf = ({ intention, distanceKm }) => [
   labelOf(intention),

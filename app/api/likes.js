@@ -1,0 +1,4 @@
+import { http } from './client';
+
+export const fetchLikes = async (cursor, signal) =>
+  (await http.get('/likes', { params: { cursor }, signal })).data;

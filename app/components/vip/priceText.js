@@ -1,0 +1,2 @@
+export const priceText = ({ price, currency }) =>
+  price.toLocaleString(undefined, { style: 'currency', currency });
