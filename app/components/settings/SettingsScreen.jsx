@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import AccountExits from './AccountExits';
+import NotificationToggles from './NotificationToggles';
 import SwitchRow from './SwitchRow';
 import { setPaused } from '../../caching/account';
 import { useSession } from '../../stores/session';
@@ -22,6 +23,9 @@ export default function SettingsScreen({ navigation }) {
 
   return (
     <Screen scroll header={<BackHeader title={t('title')} />}>
+      <Section title={t('sections.notifications')}>
+        <NotificationToggles />
+      </Section>
       <Section title={t('sections.visibility')}>
         <SwitchRow
           label={t('pause')}

@@ -25,7 +25,7 @@ export default {
     dismiss: { label: 'Dismiss', done: 'Report dismissed.' },
     reject: { label: 'Reject', title: 'Reject this?', done: 'Rejected.' },
     warn: { label: 'Warn', title: 'Warn this member?', done: 'Member warned.' },
-    suspend: { label: 'Suspend 7 days', title: 'Suspend for 7 days?', done: 'Member suspended.' },
+    suspend: { label: 'Suspend', title: 'Suspend for 7 days?', done: 'Member suspended.' },
     ban: { label: 'Ban', title: 'Ban for good?', done: 'Member banned.' },
   },
 };

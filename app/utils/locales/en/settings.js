@@ -9,7 +9,9 @@ export default {
   notifications: {
     matches: 'New matches',
     messages: 'New messages',
-    denied: 'Notifications are turned off for this app. Allow them in your device’s settings.',
+    openSettings: 'Open settings',
+    denied:
+      'Notifications are turned off for this app. Allow them in your phone’s or browser’s settings.',
   },
   pause: 'Pause my profile',
   pauseHint: 'Hides you from Discover. Your chats go on.',
