@@ -1,0 +1,47 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
+
+import { startPostgres } from './postgresCluster.js';
+import { startServerProcess } from './serverProcess.js';
+import { openDatabase } from '../platform/database/openDatabase.js';
+
+const PATIENCE = 60_000;
+
+/** Resolves to the first truthy answer of `check`. */
+export async function eventually(check) {
+  const deadline = Date.now() + PATIENCE;
+  while (Date.now() < deadline) {
+    const answer = await check();
+    if (answer) return answer;
+    await pause(50);
+  }
+  throw new Error(`Never came true: ${check}`);
+}
+
+/** A PostgreSQL cluster and a data folder. `addProcess` starts one more server on them. */
+export async function startDeployment() {
+  const cluster = await startPostgres();
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'dating-test-'));
+  const { db } = await openDatabase({ databaseUrl: cluster.url, databaseConnections: 4 });
+  const processes = [];
+
+  return {
+    cluster,
+    dataDir,
+    db,
+    async addProcess(env, options) {
+      const shared = { DATABASE_URL: cluster.url, DATA_DIR: dataDir };
+      const server = await startServerProcess({ ...shared, ...env }, options);
+      processes.push(server);
+      return server;
+    },
+    async close() {
+      await Promise.all(processes.map((server) => server.kill()));
+      await db.destroy();
+      cluster.stop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
