@@ -68,7 +68,9 @@ const CHANGES = {
   },
   leave({ other, turn }) {
     crowd = crowd.filter((member) => member !== other);
-    return turn % 2 === 0 ? updateUser(db, other.id, { deletedAt: later(0) }) : deleteUser(db, other.id);
+    return turn % 2 === 0
+      ? updateUser(db, other.id, { deletedAt: later(0) })
+      : deleteUser(db, other.id);
   },
   async join({ profile, place }) {
     crowd.push(...(await addMembers(db, [{ ...profile, ...place }])));

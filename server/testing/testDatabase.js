@@ -5,7 +5,10 @@ import path from 'node:path';
 import pg from 'pg';
 
 // Under node_modules, so that a new version of the engine comes with a new one.
-const BLANK_EMBEDDED = path.resolve(import.meta.dirname, '../../node_modules/.cache/blank-database');
+const BLANK_EMBEDDED = path.resolve(
+  import.meta.dirname,
+  '../../node_modules/.cache/blank-database'
+);
 
 async function administer(clusterUrl, statement) {
   const client = new pg.Client(clusterUrl);

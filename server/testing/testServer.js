@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { connectApi } from './apiClient.js';
-import { createTestDatabase } from './testDatabase.js';
+import { copyBlankEmbedded, createTestDatabase } from './testDatabase.js';
 import { buildServer } from '../buildServer.js';
 import { jobsFor } from '../jobs.js';
 import { readSettings } from '../platform/settings.js';
@@ -28,8 +28,11 @@ export async function startTestServer({ env, clock = movableClock(), ...parts } 
     DATABASE_URL: database?.url,
     SIGN_IN_RATE_LIMIT: 100_000,
     MEMBER_RATE_LIMIT: 100_000,
+    LOG_LEVEL: 'error',
     ...env,
   });
+
+  if (!settings.databaseUrl && !env?.DATA_DIR) await copyBlankEmbedded(dataDir);
 
   const codes = new Map();
   const keepCode = async (to, code) => codes.set(to, code);
