@@ -1,6 +1,7 @@
 import { MAX_UPLOAD_BYTES } from '@adult-dating-chat/rules/limits';
 import { HOUR } from '@adult-dating-chat/rules/time';
 import multipart from '@fastify/multipart';
+import { buffer } from 'node:stream/consumers';
 
 import { cleanImage } from './cleanImage.js';
 import { readImage, storeImage } from './mediaOperations.js';
@@ -12,14 +13,12 @@ const UPLOADS_PER_HOUR = 300;
 const LIMITS = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 
 async function receiveFile(request) {
-  try {
-    const part = await request.file();
-    if (part.fieldname === 'file') return await part.toBuffer();
-    part.file.resume();
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw new Refusal('file_too_large');
-  }
-  throw new Refusal('file_required');
+  const part = await request.file().catch(() => undefined);
+  // Not `part.toBuffer()`, which lets a file pass that ends just over the limit.
+  const content = part?.file && (await buffer(part.file).catch(() => undefined));
+  if (!content || part.fieldname !== 'file') throw new Refusal('file_required');
+  if (part.file.truncated) throw new Refusal('file_too_large');
+  return content;
 }
 
 export async function mediaRoutes(app, services) {
