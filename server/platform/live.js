@@ -13,11 +13,18 @@ export function createLive(httpServer, database, log) {
   // The adapter loses events while its connection is down, and the sockets cannot tell.
   const recoveries = [() => io.local.emit('resync')];
 
+  const relaying = new Set();
+
   if (database.openChannel) {
     const onRecovered = () => recoveries.forEach((recover) => recover());
     const channel = database.openChannel({ onRecovered });
     const errorHandler = (error) => log.warn({ err: error }, 'An event was not relayed.');
-    io.adapter(createAdapter(channel, { errorHandler }));
+    function query(text, values) {
+      const done = channel.query(text, values).finally(() => relaying.delete(done));
+      relaying.add(done);
+      return done;
+    }
+    io.adapter(createAdapter({ ...channel, query }, { errorHandler }));
   }
 
   return {
@@ -31,7 +38,11 @@ export function createLive(httpServer, database, log) {
     },
     tellOtherSockets: (socket, memberIds, event, payload) =>
       socket.to(memberIds.map(memberRoom)).emit(event, payload),
-    dropMember: (id) => io.in(memberRoom(id)).disconnectSockets(),
+    async dropMember(id) {
+      // Relays can overtake each other, and the event that says why has to arrive first.
+      await Promise.allSettled(relaying);
+      io.in(memberRoom(id)).disconnectSockets();
+    },
     dropSession: (tokenHash) => io.in(sessionRoom(tokenHash)).disconnectSockets(),
     close() {
       // Closing the transport, unlike disconnecting a socket, makes clients reconnect.
