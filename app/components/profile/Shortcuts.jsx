@@ -39,11 +39,7 @@ export default function Shortcuts({ vipUntil }) {
 function Shortcut({ screen, icon, ink, ground, title, hint }) {
   const navigation = useNavigation();
   return (
-    <Touchable
-      label={title}
-      accessibilityHint={hint}
-      onPress={() => navigation.navigate(screen)}
-      style={styles.half}>
+    <Touchable onPress={() => navigation.navigate(screen)} style={styles.half}>
       <View style={[styles.disc, { backgroundColor: colors[ground] }]}>
         <Icon name={icon} size={20} color={ink} />
       </View>

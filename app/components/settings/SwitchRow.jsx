@@ -9,8 +9,7 @@ export default function SwitchRow({ label, hint, on, onChange }) {
   return (
     <Touchable
       role="switch"
-      label={label}
-      accessibilityHint={hint}
+
       aria-checked={on}
       onPress={() => onChange(!on)}
       style={panelRow}>
