@@ -13,18 +13,11 @@ import {
 } from './deckPage.js';
 import { appForTests, LISBON } from './support/app.js';
 import { assertAccessible, button, goOffline, goOnline, screenshot, see } from './support/page.js';
+import { must } from '../server/testing/apiClient.js';
 
 const app = appForTests();
 
-const block = (blocker, blocked) =>
-  app.server.db
-    .insertInto('blocks')
-    .values(({ selectFrom }) => ({
-      blockerId: blocker.id,
-      blockedHash: selectFrom('users').select('addressHash').where('id', '=', blocked.id),
-      createdAt: new Date(),
-    }))
-    .execute();
+const block = (blocker, blocked) => blocker.post('/blocks', { userId: blocked.id }).then(must);
 
 const slider = (page, name) => page.getByRole('slider', { name });
 const preferencesOf = async (member) => (await member.get('/me')).body.user.preferences;

@@ -10,13 +10,22 @@ let towns = 0;
 /** A viewer and `count` people, too far from every other test's to meet them. */
 export async function foundTown(server, count, { viewer: traits, person = () => ({}) } = {}) {
   const location = { lat: 0, lng: DEGREES_BETWEEN_TOWNS * ++towns - 180 };
-  const viewer = await server.join({ displayName: 'Viewer', location, ...traits });
+  const viewer = await server.join({
+    displayName: 'Viewer',
+    location,
+    approvePhotos: true,
+    ...traits,
+  });
   const people = new Map();
   for (let number = 1; number <= count; number += 1) {
-    const profile = { displayName: `Person ${number}`, location, ...person(number) };
+    const profile = {
+      displayName: `Person ${number}`,
+      location,
+      approvePhotos: true,
+      ...person(number),
+    };
     people.set(profile.displayName, await server.join(profile));
   }
-  await server.db.updateTable('photos').set({ moderation: 'ok' }).execute();
   const geolocation = { latitude: location.lat, longitude: location.lng };
   const { body } = await viewer.get('/discover?limit=50');
   const order = body.cards.map((card) => card.displayName);

@@ -27,7 +27,7 @@ export default function BoostButton() {
     <>
       {timeLeft ? (
         <Touchable
-          label={t('vip.boost.running')}
+          label={t('vip.boost.running', { time: timeLeft })}
           onPress={() => setOpen(true)}
           style={styles.running}>
           <Tag tone="gold" icon="flash" label={timeLeft} style={styles.clock} />

@@ -21,6 +21,7 @@ export default function VipFilters({ filters }) {
       <QuestionRow
         key={name}
         locked
+        label={t('vip.filters.locked', row(name))}
         {...row(name)}
         onPress={() => navigation.navigate('Paywall')}
       />

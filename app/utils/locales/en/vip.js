@@ -52,6 +52,7 @@ export default {
   },
   filters: {
     any: 'Any',
+    locked: '{{question}}, {{placeholder}}, VIP only',
     anyOf: 'People with any one of your choices are shown.',
     intention: 'Looking for',
     interests: 'Interests',
@@ -62,7 +63,7 @@ export default {
   },
   boost: {
     title: 'Boost',
-    running: 'Boost, running',
+    running: 'Boost, {{time}} left',
     explanation:
       'For {{minutes}} minutes your score counts {{factor}} times in other people’s Discover. No one is told. You get one boost every seven days.',
     start: 'Start boost',
