@@ -11,3 +11,11 @@ export async function fetchUnseenMatches(signal) {
 export async function postMatchSeen(id) {
   await http.post(`/matches/${id}/seen`, {});
 }
+
+export async function fetchMatch(id) {
+  return (await http.get(`/matches/${id}`)).data.match;
+}
+
+export async function fetchMessages(matchId, range) {
+  return (await http.get(`/matches/${matchId}/messages`, { params: range })).data.messages;
+}

@@ -21,6 +21,13 @@ export function onSocketEvent(name, handler) {
   };
 }
 
+/** The socket of the moment. It emits only while connected, so nothing waits in a hidden buffer. */
+export const liveSocket = {
+  on: onSocketEvent,
+  isConnected: () => socket?.connected === true,
+  emit: (...event) => socket?.connected && socket.emit(...event),
+};
+
 function open(token) {
   const opened = io(serverAddress(), {
     transports: ['websocket'],

@@ -38,7 +38,7 @@ export default function MatchListScreen({ navigation }) {
         renderItem={({ item }) => (
           <MatchRow
             match={item}
-            onPress={() => navigation.navigate('MemberDetails', { card: item.member })}
+            onPress={() => navigation.navigate('Chat', { matchId: item.id })}
           />
         )}
         refreshing={pulled && !query.isPaused}

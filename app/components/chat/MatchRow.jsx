@@ -1,24 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space } from '../../utils/theme';
+import { shortMoment } from './moments';
+import { useUnsent } from '../../caching/chat/outbox';
+import { colors, radius, space } from '../../utils/theme';
 import Photo from '../common/Photo';
 import Tag from '../common/Tag';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-/** The time for today, the date for anything earlier. */
-function shortMoment(moment) {
-  const date = new Date(moment);
-  return date.toDateString() === new Date().toDateString()
-    ? date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
-    : date.toLocaleDateString(undefined, { day: 'numeric', month: 'short' });
+const UNREAD_LIMIT = 99;
+
+function previewOf({ member, lastMessage }, unsent, t) {
+  const message = unsent ?? lastMessage;
+  if (!message) return t('chat.matched', { percent: member.compatibility });
+  const text = message.kind === 'photo' ? t('chat.photo') : message.body;
+  if (unsent) return t(`chat.preview.${unsent.status}`, { text });
+  return message.senderId === member.id ? text : t('chat.preview.own', { text });
 }
 
-export default function MatchRow({ match: { member, createdAt }, onPress }) {
+export default function MatchRow({ match, onPress }) {
   const { t } = useTranslation();
-  const preview = t('chat.matched', { percent: member.compatibility });
-  const when = shortMoment(createdAt);
+  const { id, member, createdAt, lastMessage, unread } = match;
+  const waiting = useUnsent(id);
+  const unsent = waiting.find(({ status }) => status === 'failed') ?? waiting.at(-1);
+  const when = shortMoment(lastMessage?.sentAt ?? createdAt);
+  const ink = unread > 0 ? 'text' : 'muted';
   const sample = member.isSample && t('chat.sample');
 
   return (
@@ -36,9 +43,15 @@ export default function MatchRow({ match: { member, createdAt }, onPress }) {
             {when}
           </Text>
         </View>
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {preview}
-        </Text>
+<View style={styles.nameRow}>
+<Text variant={unread > 0 ? 'smallLabel' : 'small'} color={unsent?.status === 'failed' ? 'danger' : ink} numberOfLines={1} style={styles.preview}>
+{previewOf(match, unsent, t)}
+</Text>
+{unread > 0 && (
+<View role="img" aria-label={t('chat.unread', { count: unread })} style={styles.unread}>
+<Text variant="caption" color="onAccent" centered>{unread > UNREAD_LIMIT ? `${UNREAD_LIMIT}+` : unread}</Text>
+</View>)}
+</View>
       </View>
     </Touchable>
   );
@@ -51,5 +64,7 @@ const styles = StyleSheet.create({
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
   sample: { paddingVertical: 2, paddingHorizontal: space.sm },
+  preview: { flex: 1 },
+  unread: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
   when: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -1,10 +1,13 @@
+import ChatWatcher from './ChatWatcher';
+import ConversationScreen from './ConversationScreen';
 import MatchListScreen from './MatchListScreen';
-import MatchListWatcher from './MatchListWatcher';
+import PushWatcher from './PushWatcher';
+import { useUnreadTotal } from '../../caching/matches';
 
-export const screens = [];
+export const screens = [{ name: 'Chat', component: ConversationScreen }];
 
 export const tabs = [
-  { name: 'Chats', component: MatchListScreen, icon: 'chatbubble-ellipses', labelKey: 'chat.tab' },
+  { name: 'Chats', component: MatchListScreen, icon: 'chatbubble-ellipses', labelKey: 'chat.tab', useBadge: useUnreadTotal },
 ];
 
-export const watchers = [MatchListWatcher];
+export const watchers = [ChatWatcher, PushWatcher];

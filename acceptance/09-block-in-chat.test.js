@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { couple, inChat, openChat, write } from './chatPage.js';
+import { appForTests } from './support/app.js';
+import { assertAccessible, button, screenshot, see, storedOnDevice } from './support/page.js';
+
+const app = appForTests();
+
+for (const action of ['Block', 'Unmatch']) {
+  test(`${action} makes the chat disappear for both, and a report stays possible`, async () => {
+    const { ana, bruno } = await couple(app.server);
+    const anaPage = await openChat(await app.open({ member: ana }), 'Bruno');
+    const brunoPage = await openChat(await app.open({ member: bruno }), 'Ana');
+    await write(brunoPage, 'Something private');
+    await inChat(anaPage, 'Something private').waitFor();
+
+    await button(anaPage, 'Chat options').click();
+    await assertAccessible(anaPage);
+    await screenshot(anaPage, 'chat-menu');
+    await button(anaPage, action).click();
+    await button(anaPage.getByRole('dialog', { name: `${action} Bruno?` }), action).click();
+    await see(anaPage, 'No matches yet');
+
+    await see(brunoPage, 'This chat has ended');
+    assert.ok(await button(brunoPage, 'Report').isEnabled());
+    await assertAccessible(brunoPage);
+    await button(brunoPage, 'Back to chats').click();
+    await see(brunoPage, 'No matches yet');
+    const saved = Object.keys(await storedOnDevice(brunoPage));
+    assert.deepEqual(saved.filter((key) => key.startsWith('chat:')), []);
+  });
+}

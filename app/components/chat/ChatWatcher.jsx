@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+
+import { onSocketEvent } from '../../api/socket';
+import { onMessageSent, runOutbox } from '../../caching/chat/outbox';
+import { forgetChat } from '../../caching/chat/thread';
+import { refreshMatchesInTurn } from '../../caching/matches';
+
+const LIST_EVENTS = ['match:new', 'match:changed', 'match:ended', 'message:new', 'message:read', 'connect', 'resync'];
+
+/** Keeps the outbox sending and the list of chats current, whichever screen is open. */
+export default function ChatWatcher() {
+  useEffect(() => {
+    const stops = [
+      runOutbox(),
+      onMessageSent(refreshMatchesInTurn),
+      onSocketEvent('match:ended', ({ id }) => forgetChat(id)),
+      ...LIST_EVENTS.map((name) => onSocketEvent(name, refreshMatchesInTurn)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, []);
+  return null;
+}
