@@ -34,6 +34,7 @@ test('A likes B, then B likes A: the Match modal appears and both see the match 
     await assertAccessible(page);
     await screenshot(page, 'chats');
     await row.click();
+    await button(page, `About ${other}`).click();
     await dialog(page, `About ${other}`).waitFor();
     assert.equal(await button(page, 'Like').count(), 0);
   }

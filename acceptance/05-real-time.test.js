@@ -26,7 +26,9 @@ test('B sees A’s text within 2 seconds, and it becomes read when B opens the c
 
   await openChat(brunoPage, 'Ana');
   await inChat(anaPage, 'Read').waitFor();
-  await field(brunoPage, 'Message').fill('Yes! I know a place by the river with very good pastries.');
+  await field(brunoPage, 'Message').fill(
+    'Yes! I know a place by the river with very good pastries.'
+  );
   await brunoPage.keyboard.press('Enter');
   await inChat(brunoPage, 'Read').waitFor();
   await write(anaPage, 'See you at ten');
@@ -63,9 +65,13 @@ test('scrolling up reaches the first message of a long chat', async () => {
   const page = await openChat(await app.open({ member: ana }), 'Bruno');
   await inChat(page, 'No. 120').waitFor();
   assert.equal(await inChat(page, 'No. 1').count(), 0);
-  await page.waitForFunction(() => {
-    const log = document.querySelector('[role=log]');
-    log.scrollTop = log.scrollHeight;
-    return /^No\. 1$/m.test(log.innerText);
-  }, null, { polling: 200 });
+  await page.waitForFunction(
+    () => {
+      const log = document.querySelector('[role=log]');
+      log.scrollTop = log.scrollHeight;
+      return /^No\. 1$/m.test(log.innerText);
+    },
+    null,
+    { polling: 200 }
+  );
 });

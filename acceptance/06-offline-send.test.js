@@ -3,7 +3,15 @@ import { test } from 'node:test';
 
 import { couple, inChat, openChat, write } from './chatPage.js';
 import { appForTests, SMALL_PHONE } from './support/app.js';
-import { assertAccessible, button, cutOffApi, goOffline, goOnline, screenshot, see } from './support/page.js';
+import {
+  assertAccessible,
+  button,
+  cutOffApi,
+  goOffline,
+  goOnline,
+  screenshot,
+  see,
+} from './support/page.js';
 import { plainPhoto } from '../server/testing/apiClient.js';
 
 const app = appForTests();
@@ -53,7 +61,10 @@ test('after three retries a message shows as failed, and Retry delivers it', asy
   line.broken = false;
   await button(page, 'Retry sending').click();
   await inChat(page, 'Sent').waitFor();
-  assert.deepEqual((await stored()).map(({ body }) => body), ['Hello?']);
+  assert.deepEqual(
+    (await stored()).map(({ body }) => body),
+    ['Hello?']
+  );
 });
 
 test('an unsent photo survives a reload, and arrives hidden until tapped', async () => {

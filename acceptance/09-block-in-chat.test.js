@@ -28,6 +28,9 @@ for (const action of ['Block', 'Unmatch']) {
     await button(brunoPage, 'Back to chats').click();
     await see(brunoPage, 'No matches yet');
     const saved = Object.keys(await storedOnDevice(brunoPage));
-    assert.deepEqual(saved.filter((key) => key.startsWith('chat:')), []);
+    assert.deepEqual(
+      saved.filter((key) => key.startsWith('chat:')),
+      []
+    );
   });
 }

@@ -30,7 +30,9 @@ export const useMatch = (id) =>
     queryKey: ['match', id],
     queryFn: () => fetchMatch(id),
     initialData: () =>
-      flatten(queryClient.getQueryData(MATCHES_KEY) ?? { pages: [] }).find((match) => match.id === id),
+      flatten(queryClient.getQueryData(MATCHES_KEY) ?? { pages: [] }).find(
+        (match) => match.id === id
+      ),
     initialDataUpdatedAt: 0,
   });
 

@@ -1,16 +1,18 @@
 // The system may empty the picker's cache at any time, so a photo waiting to be sent is copied.
-import { copyAsync, deleteAsync, documentDirectory, makeDirectoryAsync } from 'expo-file-system/legacy';
+import { Directory, File, Paths } from 'expo-file-system';
 
-// Never stored with a message: iOS moves this folder when the app is updated.
-const FOLDER = `${documentDirectory}outbox/`;
+// Its path is never stored with a message: iOS moves the folder when the app is updated.
+const folder = () => new Directory(Paths.document, 'outbox');
+
+const drop = async (item) => item.exists && item.delete();
 
 export async function keepPhoto(id, uri) {
-  await makeDirectoryAsync(FOLDER, { intermediates: true });
-  await copyAsync({ from: uri, to: FOLDER + id });
+  folder().create({ idempotent: true });
+  await new File(uri).copy(new File(folder(), id));
 }
 
-export const keptPhotoUri = async (id) => FOLDER + id;
+export const keptPhotoUri = async (id) => new File(folder(), id).uri;
 
-export const dropKeptPhoto = (id) => deleteAsync(FOLDER + id, { idempotent: true });
+export const dropKeptPhoto = (id) => drop(new File(folder(), id));
 
-export const dropKeptPhotos = () => deleteAsync(FOLDER, { idempotent: true });
+export const dropKeptPhotos = () => drop(folder());

@@ -1,14 +1,18 @@
 // A photo waiting to be sent is too large for localStorage, so it waits in IndexedDB.
 const STORE = 'photos';
 
-async function withStore(use) {
+async function withStore(act) {
   const opening = indexedDB.open('outbox');
   opening.onupgradeneeded = () => opening.result.createObjectStore(STORE);
-  await new Promise((resolve, reject) => Object.assign(opening, { onsuccess: resolve, onerror: reject }));
+  await new Promise((resolve, reject) =>
+    Object.assign(opening, { onsuccess: resolve, onerror: reject })
+  );
   const transaction = opening.result.transaction(STORE, 'readwrite');
-  const request = use(transaction.objectStore(STORE));
+  const request = act(transaction.objectStore(STORE));
   opening.result.close();
-  await new Promise((resolve, reject) => Object.assign(transaction, { oncomplete: resolve, onabort: reject }));
+  await new Promise((resolve, reject) =>
+    Object.assign(transaction, { oncomplete: resolve, onabort: reject })
+  );
   return request.result;
 }
 
@@ -17,7 +21,8 @@ export async function keepPhoto(id, uri) {
   await withStore((store) => store.put(blob, id));
 }
 
-export const keptPhotoUri = async (id) => URL.createObjectURL(await withStore((store) => store.get(id)));
+export const keptPhotoUri = async (id) =>
+  URL.createObjectURL(await withStore((store) => store.get(id)));
 
 export const dropKeptPhoto = (id) => withStore((store) => store.delete(id));
 

@@ -10,14 +10,20 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
 }));
 
-jest.mock('expo-file-system/legacy', () => {
-  const files = require('node:fs/promises');
+jest.mock('expo-file-system', () => {
+  const files = require('node:fs');
 
   const { newFileUri, pathOf } = require('./phone');
-  return {
-    documentDirectory: `${newFileUri()}/`,
-    makeDirectoryAsync: (uri) => files.mkdir(pathOf(uri), { recursive: true }),
-    copyAsync: ({ from, to }) => files.copyFile(pathOf(from), pathOf(to)),
-    deleteAsync: (uri) => files.rm(pathOf(uri), { recursive: true, force: true }),
-  };
+  function item(...parts) {
+    const uri = parts.map((part) => part.uri ?? part).join('/');
+    const path = pathOf(uri);
+    return {
+      uri,
+      exists: files.existsSync(path),
+      create: () => files.mkdirSync(path, { recursive: true }),
+      copy: (target) => files.promises.copyFile(path, pathOf(target.uri)),
+      delete: () => files.rmSync(path, { recursive: true }),
+    };
+  }
+  return { File: item, Directory: item, Paths: { document: newFileUri() } };
 });

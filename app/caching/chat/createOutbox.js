@@ -16,7 +16,15 @@ function asFailure({ code }) {
  * `storage` is `{load, save}`; `socket` is `{isConnected, emit, on}`, and `on` returns the way to stop.
  * Nothing is tried while `isOnline()` is false: call `resume` when it turns true.
  */
-export function createOutbox({ storage, socket, isOnline, upload, onChange, onSent, timing = TIMING }) {
+export function createOutbox({
+  storage,
+  socket,
+  isOnline,
+  upload,
+  onChange,
+  onSent,
+  timing = TIMING,
+}) {
   let entries = [];
   let closed = false;
   const unsaved = new Set();
@@ -65,7 +73,10 @@ export function createOutbox({ storage, socket, isOnline, upload, onChange, onSe
       const stops = [
         socket.on('connect', () => !closed && find(id) && emit()),
         socket.on('disconnect', () => finish(UNREACHABLE)),
-        socket.on('message:ack', (ack) => ack.id === id && finish(ack.error && asFailure(ack.error))),
+        socket.on(
+          'message:ack',
+          (ack) => ack.id === id && finish(ack.error && asFailure(ack.error))
+        ),
       ];
       function finish(failure) {
         clearTimeout(timer);

@@ -41,7 +41,10 @@ export function createThread({ fetchPage, onChange }) {
     }
     // Far behind, it starts again from the latest page, and scrolling up fetches the rest.
     const page = await fetchPage({});
-    adopt(state.messages.filter(({ seq }) => seq >= (page[0]?.seq ?? 0)), page);
+    adopt(
+      state.messages.filter(({ seq }) => seq >= (page[0]?.seq ?? 0)),
+      page
+    );
   }
 
   const catchUp = coalesce(() => fetchNews().catch((error) => set({ error })));

@@ -52,7 +52,11 @@ export const useUnsent = (matchId) =>
   useOutbox(useShallow(({ entries }) => entries.filter((entry) => entry.matchId === matchId)));
 
 const queue = (fields) =>
-  outbox.add({ senderId: useSession.getState().user.id, sentAt: new Date().toISOString(), ...fields });
+  outbox.add({
+    senderId: useSession.getState().user.id,
+    sentAt: new Date().toISOString(),
+    ...fields,
+  });
 
 export const queueText = (matchId, body) => queue({ id: newId(), matchId, kind: 'text', body });
 

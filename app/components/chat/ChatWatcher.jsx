@@ -5,7 +5,15 @@ import { onMessageSent, runOutbox } from '../../caching/chat/outbox';
 import { forgetChat } from '../../caching/chat/thread';
 import { refreshMatchesInTurn } from '../../caching/matches';
 
-const LIST_EVENTS = ['match:new', 'match:changed', 'match:ended', 'message:new', 'message:read', 'connect', 'resync'];
+const LIST_EVENTS = [
+  'match:new',
+  'match:changed',
+  'match:ended',
+  'message:new',
+  'message:read',
+  'connect',
+  'resync',
+];
 
 /** Keeps the outbox sending and the list of chats current, whichever screen is open. */
 export default function ChatWatcher() {

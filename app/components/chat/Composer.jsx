@@ -31,7 +31,10 @@ function problemOf(draft, t) {
 export default function Composer({ match: { id: matchId, member } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const lock = lockOf(useSession(({ user }) => user?.verification), member);
+  const lock = lockOf(
+    useSession(({ user }) => user?.verification),
+    member
+  );
   const draft = useChatDrafts((drafts) => drafts[matchId] ?? '');
   const [notSaved, setNotSaved] = useState(false);
   const problem = problemOf(draft, t);
@@ -82,7 +85,14 @@ export default function Composer({ match: { id: matchId, member } }) {
           style={[styles.field, lock && styles.lockedField]}
           {...Platform.select({ web: { rows: 1, onKeyPress: sendOnEnter } })}
         />
-        <IconButton icon="arrow-up" color="onAccent" label={t('chat.send')} disabled={!canSend} onPress={send} style={styles.send} />
+        <IconButton
+          icon="arrow-up"
+          color="onAccent"
+          label={t('chat.send')}
+          disabled={!canSend}
+          onPress={send}
+          style={styles.send}
+        />
       </View>
     </View>
   );

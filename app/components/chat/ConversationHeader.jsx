@@ -45,7 +45,14 @@ export default function ConversationHeader({ match, onReport, onEnded }) {
         </Touchable>
         <IconButton icon="ellipsis-horizontal" label={t('chat.menu')} onPress={showMenu} />
       </BackHeader>
-      {menuOpen && <Menu match={match} onReport={onReport} onEnded={onEnded} onClose={() => setMenuOpen(false)} />}
+      {menuOpen && (
+        <Menu
+          match={match}
+          onReport={onReport}
+          onEnded={onEnded}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
     </View>
   );
 }
@@ -69,8 +76,18 @@ function Menu({ match, onReport, onEnded, onClose }) {
   return (
     <Sheet title={name} onClose={onClose}>
       <View style={styles.actions}>
-        <Button variant="secondary" icon="heart-dislike-outline" label={t('chat.unmatch.action')} onPress={() => setAsking('unmatch')} />
-        <Button variant="secondary" icon="ban-outline" label={t('chat.block.action')} onPress={() => setAsking('block')} />
+        <Button
+          variant="secondary"
+          icon="heart-dislike-outline"
+          label={t('chat.unmatch.action')}
+          onPress={() => setAsking('unmatch')}
+        />
+        <Button
+          variant="secondary"
+          icon="ban-outline"
+          label={t('chat.block.action')}
+          onPress={() => setAsking('block')}
+        />
         <Button variant="secondary" icon="flag-outline" label={t('chat.report')} onPress={report} />
       </View>
       {asking && (

@@ -33,7 +33,10 @@ export default function ConversationScreen({ navigation, route }) {
     return (
       <Screen header={<BackHeader />}>
         <ScrollView>
-          <Notice icon="chatbubble-ellipses-outline" title={t('chat.ended')} message={match && t('chat.endedHint')}>
+          <Notice
+            icon="chatbubble-ellipses-outline"
+            title={t('chat.ended')}
+            message={match && t('chat.endedHint')}>
             <Button label={t('chat.leave')} onPress={leave} />
             {match && <Button label={t('chat.report')} variant="secondary" onPress={report} />}
           </Notice>
@@ -49,7 +52,9 @@ export default function ConversationScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen key={matchId} header={<ConversationHeader match={match} onReport={report} onEnded={leave} />}>
+    <Screen
+      key={matchId}
+      header={<ConversationHeader match={match} onReport={report} onEnded={leave} />}>
       <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.room}>
         <MessageList match={match} />
         <Composer match={match} />

@@ -43,15 +43,22 @@ export default function MatchRow({ match, onPress }) {
             {when}
           </Text>
         </View>
-<View style={styles.nameRow}>
-<Text variant={unread > 0 ? 'smallLabel' : 'small'} color={unsent?.status === 'failed' ? 'danger' : ink} numberOfLines={1} style={styles.preview}>
-{previewOf(match, unsent, t)}
-</Text>
-{unread > 0 && (
-<View role="img" aria-label={t('chat.unread', { count: unread })} style={styles.unread}>
-<Text variant="caption" color="onAccent" centered>{unread > UNREAD_LIMIT ? `${UNREAD_LIMIT}+` : unread}</Text>
-</View>)}
-</View>
+        <View style={styles.nameRow}>
+          <Text
+            variant={unread > 0 ? 'smallLabel' : 'small'}
+            color={unsent?.status === 'failed' ? 'danger' : ink}
+            numberOfLines={1}
+            style={styles.preview}>
+            {previewOf(match, unsent, t)}
+          </Text>
+          {unread > 0 && (
+            <View role="img" aria-label={t('chat.unread', { count: unread })} style={styles.unread}>
+              <Text variant="caption" color="onAccent" centered>
+                {unread > UNREAD_LIMIT ? `${UNREAD_LIMIT}+` : unread}
+              </Text>
+            </View>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -65,6 +72,12 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   sample: { paddingVertical: 2, paddingHorizontal: space.sm },
   preview: { flex: 1 },
-  unread: { minWidth: 22, paddingHorizontal: 6, paddingVertical: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
+  unread: {
+    minWidth: 22,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+  },
   when: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -39,7 +39,11 @@ export default function MessageList({ match }) {
     return (
       <ScrollView contentContainerStyle={styles.empty}>
         {loaded || !match.lastMessage ? (
-          <Notice icon="heart-outline" title={t('chat.hello', { name })} message={t('chat.helloHint')} />
+          <Notice
+            icon="heart-outline"
+            title={t('chat.hello', { name })}
+            message={t('chat.helloHint')}
+          />
         ) : (
           notLoaded
         )}

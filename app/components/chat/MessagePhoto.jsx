@@ -32,7 +32,8 @@ export default function MessagePhoto({ message: { id, seq, photoKey }, own }) {
     );
   }
   // If it cannot load, the small photo already says so.
-  const enlarge = () => loadPhoto(photoKey, useSession.getState().token).then(setEnlarged, () => {});
+  const enlarge = () =>
+    loadPhoto(photoKey, useSession.getState().token).then(setEnlarged, () => {});
   return (
     <>
       <Touchable label={t('chat.enlarge')} onPress={enlarge} style={styles.frame}>
@@ -52,10 +53,24 @@ function UnsentPhoto({ id }) {
     // The copy is gone if the message was sent meanwhile.
     keptPhotoUri(id).then(setUri, () => {});
   }, [id]);
-  return <Image source={uri && { uri }} accessible accessibilityLabel={t('chat.photo')} style={styles.frame} />;
+  return (
+    <Image
+      source={uri && { uri }}
+      accessible
+      accessibilityLabel={t('chat.photo')}
+      style={styles.frame}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexShrink: 1, width: 190, height: 230, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.accentWash },
+  frame: {
+    flexShrink: 1,
+    width: 190,
+    height: 230,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.accentWash,
+  },
   cover: { alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.md },
 });

@@ -32,7 +32,11 @@ function MessageRow({ message, name, status, startsDay, startsTurn }) {
           <MessagePhoto message={message} own={own} />
         ) : (
           <View style={[styles.bubble, own ? styles.own : styles.theirs]}>
-            <Text selectable accessibilityLabel={own ? t('chat.preview.own', { text }) : t('chat.from', { name, text })}>
+            <Text
+              selectable
+              accessibilityLabel={
+                own ? t('chat.preview.own', { text }) : t('chat.from', { name, text })
+              }>
               {text}
             </Text>
           </View>
@@ -61,8 +65,18 @@ function Failure({ message }) {
         {errorText(message)}
       </Text>
       <View style={styles.choices}>
-        <Button variant="plain" label={t('chat.discard')} onPress={() => removeUnsent(({ id }) => id === message.id)} />
-        <Button variant="plain" icon="refresh" label={t('chat.retry')} onPress={() => retryUnsent(message.id)} style={styles.retry} />
+        <Button
+          variant="plain"
+          label={t('chat.discard')}
+          onPress={() => removeUnsent(({ id }) => id === message.id)}
+        />
+        <Button
+          variant="plain"
+          icon="refresh"
+          label={t('common.retry')} aria-label={t('chat.retry')}
+          onPress={() => retryUnsent(message.id)}
+          style={styles.retry}
+        />
       </View>
     </View>
   );
@@ -84,7 +98,13 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   ownLine: { flexDirection: 'row-reverse' },
-  bubble: { flexShrink: 1, maxWidth: '78%', paddingHorizontal: 14, paddingVertical: space.sm, borderRadius: radius.card },
+  bubble: {
+    flexShrink: 1,
+    maxWidth: '78%',
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
   own: { backgroundColor: colors.accentSoft, borderBottomRightRadius: space.xs },
   theirs: { backgroundColor: colors.line, borderBottomLeftRadius: space.xs },
   facts: { flexShrink: 0 },

@@ -10,5 +10,11 @@ export default function NotLoaded({ error, onRetry }) {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.online);
   if (online) return error ? <ErrorState error={error} onRetry={onRetry} /> : <Loading />;
-  return <Notice icon="cloud-offline-outline" title={t('chat.historyOffline')} message={t('chat.historyOfflineHint')} />;
+  return (
+    <Notice
+      icon="cloud-offline-outline"
+      title={t('chat.historyOffline')}
+      message={t('chat.historyOfflineHint')}
+    />
+  );
 }

@@ -30,12 +30,22 @@ export default function PhotoButton({ matchId, disabled }) {
   const footer = (
     <>
       <FieldError>{queuing.isError && t('chat.notSaved')}</FieldError>
-      <Button label={t('chat.sendPhoto')} busy={queuing.isPending} onPress={() => queuing.mutate()} />
+      <Button
+        label={t('chat.sendPhoto')}
+        busy={queuing.isPending}
+        onPress={() => queuing.mutate()}
+      />
     </>
   );
   return (
     <>
-      <IconButton icon="image-outline" color="accent" label={t('chat.addPhoto')} disabled={disabled} onPress={choose} />
+      <IconButton
+        icon="image-outline"
+        color="accent"
+        label={t('chat.addPhoto')}
+        disabled={disabled}
+        onPress={choose}
+      />
       {picked && (
         <Sheet title={t('chat.confirmPhoto')} footer={footer} onClose={close}>
           <WholePhoto source={{ uri: picked.uri }} share={0.5} />

@@ -6,5 +6,13 @@ import { useWindowDimensions } from 'react-native';
 export default function WholePhoto({ source, share }) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
-  return <Image source={source} accessible accessibilityLabel={t('chat.photo')} contentFit="contain" style={{ height: height * share }} />;
+  return (
+    <Image
+      source={source}
+      accessible
+      accessibilityLabel={t('chat.photo')}
+      contentFit="contain"
+      style={{ height: height * share }}
+    />
+  );
 }

@@ -17,5 +17,7 @@ export function dayText(moment, t) {
   const date = new Date();
   if (dayOf(moment) === dayOf(date)) return t('chat.today');
   date.setDate(date.getDate() - 1);
-  return dayOf(moment) === dayOf(date) ? t('chat.yesterday') : dateText(moment, { weekday: 'short' });
+  return dayOf(moment) === dayOf(date)
+    ? t('chat.yesterday')
+    : dateText(moment, { weekday: 'short' });
 }

@@ -7,7 +7,13 @@ import { useUnreadTotal } from '../../caching/matches';
 export const screens = [{ name: 'Chat', component: ConversationScreen }];
 
 export const tabs = [
-  { name: 'Chats', component: MatchListScreen, icon: 'chatbubble-ellipses', labelKey: 'chat.tab', useBadge: useUnreadTotal },
+  {
+    name: 'Chats',
+    component: MatchListScreen,
+    icon: 'chatbubble-ellipses',
+    labelKey: 'chat.tab',
+    useBadge: useUnreadTotal,
+  },
 ];
 
 export const watchers = [ChatWatcher, PushWatcher];
