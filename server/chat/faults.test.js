@@ -49,7 +49,7 @@ async function restartableServer(t) {
 /** One member's device, whose line loses events and drops while `faults.on` is set. */
 async function deviceOf(member, matchId, faults) {
   const socket = await member.connect(RECONNECTING);
-  const device = { unsent: [], messages: [], everFailed: new Set(), close: () => socket.close() };
+  const device = { unsent: [], messages: [], everFailed: new Set() };
   const strikes = (kind, chance) => faults.on && faults.random() < chance && ++faults[kind];
   const lostAcks = new WeakSet();
   socket.on('message:ack', (ack) => strikes('lostAcks', 0.03) && lostAcks.add(ack));
@@ -79,7 +79,10 @@ async function deviceOf(member, matchId, faults) {
   device.launch = () => {
     device.outbox?.close();
     device.outbox = createOutbox({
-      storage: { load: async () => JSON.parse(disk), save: async (all) => (disk = JSON.stringify(all)) },
+      storage: {
+        load: async () => JSON.parse(disk),
+        save: async (all) => (disk = JSON.stringify(all)),
+      },
       socket: line,
       isOnline: () => true,
       timing: TIMING,
@@ -91,12 +94,16 @@ async function deviceOf(member, matchId, faults) {
     });
   };
   device.launch();
-  return Object.assign(device, { thread });
+  function close() {
+    device.outbox.close();
+    socket.close();
+  }
+  return Object.assign(device, { thread, close });
 }
 
 test('1,000 messages are stored and shown once, in order', { timeout: 600_000 }, async (t) => {
   const devices = [];
-  t.after(() => devices.forEach((device) => (device.outbox.close(), device.close())));
+  t.after(() => devices.forEach((device) => device.close()));
   const server = await restartableServer(t);
   const [ana, bo] = [await server.join({ verified: true }), await server.join({ verified: true })];
   const matchId = await server.match(ana, bo);
@@ -107,7 +114,13 @@ test('1,000 messages are stored and shown once, in order', { timeout: 600_000 },
 
   const written = [];
   for (let number = 1; number <= COUNT; number += 1) {
-    const message = { id: randomUUID(), matchId, senderId: ana.id, kind: 'text', body: `${number}` };
+    const message = {
+      id: randomUUID(),
+      matchId,
+      senderId: ana.id,
+      kind: 'text',
+      body: `${number}`,
+    };
     await sender.outbox.add(message);
     written.push(message.id);
     if (APP_RESTARTS_AT.includes(number)) sender.launch();
@@ -138,6 +151,9 @@ test('1,000 messages are stored and shown once, in order', { timeout: 600_000 },
     // As when the chat comes to the front, and is scrolled to its top.
     await device.thread.catchUp();
     while (device.messages[0].seq > 1) await device.thread.loadEarlier();
-    assert.deepEqual(withUnsent(device.messages, device.unsent).map(({ id }) => id), stored);
+    assert.deepEqual(
+      withUnsent(device.messages, device.unsent).map(({ id }) => id),
+      stored
+    );
   }
 });

@@ -73,7 +73,8 @@ function Failure({ message }) {
         <Button
           variant="plain"
           icon="refresh"
-          label={t('common.retry')} aria-label={t('chat.retry')}
+          label={t('common.retry')}
+          aria-label={t('chat.retry')}
           onPress={() => retryUnsent(message.id)}
           style={styles.retry}
         />

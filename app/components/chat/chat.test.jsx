@@ -72,7 +72,9 @@ test('text that cannot be saved returns to the field, unsent', async () => {
     key === 'outbox' && value !== '[]' ? Promise.reject(new Error('Disk full')) : write(key, value)
   );
   await press('Send');
-  await screen.findByText(/no room to save/).finally(() => AsyncStorage.setItem.mockImplementation(write));
+  await screen
+    .findByText(/no room to save/)
+    .finally(() => AsyncStorage.setItem.mockImplementation(write));
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
   expect(await stored()).toEqual([]);
 });
@@ -97,13 +99,18 @@ test('a notification holds no message text, opens its chat, and is not raised ov
   await setNotification('messages', true);
   await setNotification('matches', true);
   const socket = await bruno.connect();
-  const say = (body) => socket.emit('message:send', { id: randomUUID(), matchId, kind: 'text', body });
+  const say = (body) =>
+    socket.emit('message:send', { id: randomUUID(), matchId, kind: 'text', body });
 
   try {
     say('A secret');
     await waitFor(() => expect(raised).toHaveBeenCalledTimes(1));
     const [request] = raised.mock.lastCall;
-    expect(request.content).toEqual({ title: 'New message', body: 'Open the app to read it.', data: { matchId } });
+    expect(request.content).toEqual({
+      title: 'New message',
+      body: 'Open the app to read it.',
+      data: { matchId },
+    });
 
     const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
     onTap({ notification: { request } });
