@@ -31,16 +31,24 @@ function joinNotes(first, second) {
   return Array.from(`${first}\n\n${second}`).slice(0, LONGEST_NOTE).join('');
 }
 
-/** A pair has one open report, so a second adds to the first, and a retry adds nothing. */
-function addTo(open, filed) {
-  const isSamePair = open.reporterId === filed.reporterId && open.reportedId === filed.reportedId;
-  return {
-    ...filed,
-    reason: filed.reason === 'underage' ? filed.reason : open.reason,
-    note: joinNotes(open.note, filed.note),
-    evidence: isSamePair ? joinEvidence(open.evidence, filed.evidence) : filed.evidence,
-  };
+/** Evidence is about one pair of accounts. That of a newer pair replaces it only if it has a chat. */
+function joinCases(open, { reporterId, reportedId, evidence }) {
+  const keepsFirst =
+    open.evidence &&
+    open.reporterId === reporterId &&
+    (open.reportedId === reportedId || evidence.messages.length === 0);
+  return keepsFirst
+    ? { reportedId: open.reportedId, evidence: joinEvidence(open.evidence, evidence) }
+    : { reportedId, evidence };
 }
+
+/** A pair has one open report, so a second adds to the first, and a retry adds nothing. */
+const addTo = (open, filed) => ({
+  ...filed,
+  ...joinCases(open, filed),
+  reason: filed.reason === 'underage' ? filed.reason : open.reason,
+  note: joinNotes(open.note, filed.note),
+});
 
 const photosIn = ({ profile, messages }) => [
   ...profile.photos,
