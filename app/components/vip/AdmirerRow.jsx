@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { swipe } from '../../caching/swipeQueue';
-import { colors, radius, shadows, space } from '../../utils/theme';
-import IconButton from '../common/IconButton';
+import { colors, radius, shadows, sizes, space } from '../../utils/theme';
+import Button from '../common/Button';
 import Photo from '../common/Photo';
 import Tag from '../common/Tag';
 import TagList from '../common/TagList';
@@ -17,6 +17,12 @@ export default function AdmirerRow({ card, onDetails }) {
   const { t } = useTranslation();
   const name = card.displayName;
   const tags = [...new Set([...card.sharedInterests, ...card.interests])].slice(0, TAGS_SHOWN);
+  const choice = (action) => ({
+    label: t(`vip.likes.${action}`),
+    'aria-label': `${t(`vip.likes.${action}`)}: ${name}`,
+    onPress: () => swipe(card, action),
+    style: styles.choice,
+  });
 
   return (
     <View style={styles.card}>
@@ -37,25 +43,10 @@ export default function AdmirerRow({ card, onDetails }) {
           )}
         </View>
       </Touchable>
+      <TagList tags={tags} shared={card.sharedInterests.slice(0, TAGS_SHOWN)} />
       <View style={styles.line}>
-        <TagList
-          tags={tags}
-          shared={card.sharedInterests.slice(0, TAGS_SHOWN)}
-          style={styles.fill}
-        />
-        <IconButton
-          icon="close"
-          label={t('vip.likes.pass', { name })}
-          onPress={() => swipe(card, 'pass')}
-          style={styles.pass}
-        />
-        <IconButton
-          icon="heart"
-          color="onAccent"
-          label={t('vip.likes.likeBack', { name })}
-          onPress={() => swipe(card, 'like')}
-          style={styles.like}
-        />
+        <Button variant="secondary" {...choice('pass')} />
+        <Button icon="heart" {...choice('like')} />
       </View>
     </View>
   );
@@ -73,6 +64,5 @@ const styles = StyleSheet.create({
   photo: { width: 69, height: 69, borderRadius: radius.control },
   fill: { flex: 1 },
   sample: { alignSelf: 'flex-start', marginTop: space.xs },
-  pass: { backgroundColor: colors.track },
-  like: { backgroundColor: colors.accent },
+  choice: { flexGrow: 1, flexShrink: 1, minHeight: sizes.target },
 });

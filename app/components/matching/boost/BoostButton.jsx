@@ -7,8 +7,10 @@ import BoostSheet from './BoostSheet';
 import useCountdown from './useCountdown';
 import { useIsVip } from '../../../caching/vip';
 import { useSession } from '../../../stores/session';
+import { colors, radius, space } from '../../../utils/theme';
+import Icon from '../../common/Icon';
 import IconButton from '../../common/IconButton';
-import Tag from '../../common/Tag';
+import Text from '../../common/Text';
 import Touchable from '../../common/Touchable';
 
 const clockText = (seconds) =>
@@ -29,12 +31,16 @@ export default function BoostButton() {
         <Touchable
           label={t('vip.boost.running', { time: timeLeft })}
           onPress={() => setOpen(true)}
-          style={styles.running}>
-          <Tag tone="gold" icon="flash" label={timeLeft} style={styles.clock} />
+          style={[styles.button, styles.running]}>
+          <Icon name="flash" size={16} color="gold" />
+          <Text variant="caption" color="gold" maxFontSizeMultiplier={1.3} style={styles.clock}>
+            {timeLeft}
+          </Text>
         </Touchable>
       ) : (
         <IconButton
           icon="flash-outline"
+          style={styles.button}
           label={t('vip.boost.title')}
           onPress={() => (isVip ? setOpen(true) : navigation.navigate('Paywall'))}
         />
@@ -45,7 +51,13 @@ export default function BoostButton() {
 }
 
 const styles = StyleSheet.create({
-  running: { justifyContent: 'center' },
-  // Wide enough for any digits, so that the header keeps still as they change.
-  clock: { minWidth: 74 },
+  // Borrows the spare end of the wordmark's box, which a small phone would otherwise cut short.
+  button: { marginLeft: -space.md },
+  running: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.goldWash,
+  },
+  clock: { fontVariant: ['tabular-nums'] },
 });
