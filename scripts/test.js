@@ -1,5 +1,5 @@
 // `--full` runs what needs Chromium or PostgreSQL. Without it, Node is enough.
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
@@ -55,8 +55,7 @@ async function testWithChromiumAndPostgres() {
   const env = { TEST_POSTGRES_URL: cluster.url };
   runTests('The server on PostgreSQL', testsIn('server'), { env });
   runTests('Acceptance in Chromium', testsIn('acceptance'), { env, atOnce: BROWSERS_AT_ONCE });
-  const others = ['bench', 'scripts'].filter((name) => existsSync(path.join(ROOT, name)));
-  runTests('The benchmarks and the package', others.flatMap(testsIn), { atOnce: 1 });
+  runTests('The benchmarks and the package', ['bench', 'scripts'].flatMap(testsIn), { atOnce: 1 });
   cluster.stop();
 
   announce('The iOS and Android exports');
