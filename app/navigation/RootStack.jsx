@@ -32,23 +32,24 @@ function stageOf({ underage, user }) {
   return user.role === 'moderator' ? 'moderator' : 'newcomer';
 }
 
-/** A stage opens on its first screen, except that onboarding hands over to age verification. */
-function useOpeningScreen(stage) {
-  const [opening, setOpening] = useState({ stage });
-  if (opening.stage !== stage) {
-    const justOnboarded = opening.stage === 'newcomer' && stage === 'member';
-    setOpening({ stage, screen: justOnboarded ? 'Verification' : undefined });
-  }
-  return opening.screen;
+/** A stage opens on its first screen, which straight after onboarding is age verification. */
+function useScreensOf(stage) {
+  const [visit, setVisit] = useState({ stage, cameFrom: null });
+  if (visit.stage !== stage) setVisit({ stage, cameFrom: visit.stage });
+  const screens = SCREENS[stage];
+  if (visit.cameFrom !== 'newcomer') return screens;
+  // The navigator reads `initialRouteName` only once, so the order has to say it.
+  const opens = ({ name }) => name === 'Verification';
+  return [...screens.filter(opens), ...screens.filter((screen) => !opens(screen))];
 }
 
 export default function RootStack() {
   const stage = useSession(stageOf);
-  const openingScreen = useOpeningScreen(stage);
+  const screens = useScreensOf(stage);
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator initialRouteName={openingScreen} screenOptions={{ headerShown: false }}>
-        {SCREENS[stage].map((screen) => (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {screens.map((screen) => (
           <Stack.Screen key={screen.name} navigationKey={stage} {...screen} />
         ))}
       </Stack.Navigator>

@@ -38,19 +38,17 @@ function Tab({ icon, labelKey, useBadge = useNoBadge, active, onPress }) {
       aria-selected={active}
       onPress={onPress}
       style={styles.tab}>
-      <View>
-        <Icon name={active ? icon : `${icon}-outline`} size={28} color={ink} />
-        {count > 0 && (
-          <View style={styles.badge}>
-            <Text variant="caption" color="onAccent" allowFontScaling={false} centered>
-              {count > BADGE_LIMIT ? `${BADGE_LIMIT}+` : count}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={active ? icon : `${icon}-outline`} size={28} color={ink} />
       <Text variant="caption" color={ink} maxFontSizeMultiplier={1.3} numberOfLines={1}>
         {label}
       </Text>
+      {count > 0 && (
+        <View style={styles.badge}>
+          <Text variant="caption" color="onAccent" allowFontScaling={false} centered>
+            {count > BADGE_LIMIT ? `${BADGE_LIMIT}+` : count}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -60,8 +58,9 @@ const styles = StyleSheet.create({
   tab: { flex: 1, height: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 2 },
   badge: {
     position: 'absolute',
-    top: -space.xs,
-    left: 18,
+    top: space.xs,
+    left: '50%',
+    marginLeft: space.xs,
     minWidth: 18,
     paddingHorizontal: 5,
     paddingVertical: 1,
