@@ -54,9 +54,11 @@ test('a warning reaches the member with the reason, and a dismissal leaves no si
 test('a suspension closes the socket, keeps the match and ends by the clock', async () => {
   const { ana, bo, matchId } = await couple();
   const viewer = await server.join();
-  const closed = heard(await bo.connect(), 'disconnect');
+  const events = [];
+  const socket = (await bo.connect()).onAny((event) => events.push(event));
+  const closed = heard(socket, 'disconnect');
   await sanction(bo, 'suspend');
-  assert.equal(await closed, 'io server disconnect');
+  assert.deepEqual([await closed, events], ['io server disconnect', ['me:changed']]);
   const { status, sanctionReason } = await userOf(bo);
   assert.deepEqual(
     [status, sanctionReason, await sees(viewer, bo)],
