@@ -34,3 +34,15 @@ for (const action of ['Block', 'Unmatch']) {
     );
   });
 }
+
+test('a chat that ended while the app was away leaves the device', async () => {
+  const { ana, bruno, matchId } = await couple(app.server);
+  const page = await openChat(await app.open({ member: ana }), 'Bruno');
+  await write(page, 'Hello');
+  await inChat(page, 'Sent').waitFor();
+  await page.waitForFunction((key) => key in localStorage, `chat:${matchId}`);
+  await page.goto('about:blank');
+  await bruno.post('/blocks', { userId: ana.id });
+  await page.goto(app.server.url);
+  await page.waitForFunction((key) => !(key in localStorage), `chat:${matchId}`);
+});

@@ -17,6 +17,8 @@ const COUNT = 1000;
 const SEED = 20_270_106;
 const SERVER_RESTARTS_AT = [250, 700];
 const APP_RESTARTS_AT = [100, 500, 900];
+// Every try of these is lost, so they must be marked failed.
+const DOOMED = ['50', '450', '850'];
 const TIMING = { patience: 150, retryDelays: [10, 20, 40] };
 const RECONNECTING = { reconnection: true, reconnectionDelay: 10, reconnectionDelayMax: 50 };
 
@@ -66,8 +68,9 @@ async function deviceOf(member, matchId, faults) {
 
   const line = {
     isConnected: () => socket.connected,
-    emit(...event) {
-      if (!strikes('lostEvents', 0.01)) socket.emit(...event);
+    emit(name, message) {
+      if (faults.on && DOOMED.includes(message.body)) return;
+      if (!strikes('lostEvents', 0.01)) socket.emit(name, message);
       if (strikes('drops', 0.03)) socket.io.engine.close();
     },
     on(name, handler) {
@@ -134,6 +137,7 @@ test('1,000 messages are stored and shown once, in order', { timeout: 600_000 },
     return sender.unsent.length === 0;
   });
   assert.ok(faults.drops > 0 && faults.lostAcks > 0 && faults.lostEvents > 0);
+  assert.ok(sender.everFailed.size >= DOOMED.length);
   t.diagnostic(`${JSON.stringify(faults)}; ${sender.everFailed.size} marked failed`);
 
   const stored = [];

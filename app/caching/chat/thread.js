@@ -21,6 +21,15 @@ export function forgetChat(matchId) {
   return AsyncStorage.removeItem(keyOf(matchId));
 }
 
+/** A chat can end while the device is away. `matches` is the whole list. */
+export async function forgetChatsOutside(matches) {
+  const current = new Set(matches.map(({ id }) => keyOf(id)));
+  const isEnded = (key) => key.startsWith(keyOf('')) && !current.has(key);
+  removeUnsent(({ code }) => code === 'match_not_found');
+  const ended = (await AsyncStorage.getAllKeys()).filter(isEnded);
+  await Promise.all(ended.map((key) => AsyncStorage.removeItem(key)));
+}
+
 function follow(thread, matchId, onRead) {
   const catchUp = () => Promise.all([thread.catchUp(), refreshMatch(matchId)]);
   const ifHere = (handle) => (event) => (event.matchId ?? event.id) === matchId && handle(event);

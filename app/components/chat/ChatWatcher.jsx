@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { onSocketEvent } from '../../api/socket';
 import { onMessageSent, runOutbox } from '../../caching/chat/outbox';
-import { forgetChat } from '../../caching/chat/thread';
-import { refreshMatchesInTurn } from '../../caching/matches';
+import { forgetChat, forgetChatsOutside } from '../../caching/chat/thread';
+import { refreshMatchesInTurn, useMatches } from '../../caching/matches';
 
 const LIST_EVENTS = [
   'match:new',
@@ -17,6 +17,8 @@ const LIST_EVENTS = [
 
 /** Keeps the outbox sending and the list of chats current, whichever screen is open. */
 export default function ChatWatcher() {
+  const { data: matches, hasNextPage } = useMatches();
+
   useEffect(() => {
     const stops = [
       runOutbox(),
@@ -26,5 +28,10 @@ export default function ChatWatcher() {
     ];
     return () => stops.forEach((stop) => stop());
   }, []);
+
+  useEffect(() => {
+    if (matches && !hasNextPage) forgetChatsOutside(matches);
+  }, [matches, hasNextPage]);
+
   return null;
 }

@@ -41,8 +41,8 @@ export default function ConversationHeader({ match, onReport, onEnded }) {
           <Text variant="subheading" numberOfLines={1} style={styles.name}>
             {member.displayName}
           </Text>
-          {member.isSample && <Tag tone="lavender" label={t('chat.sample')} />}
         </Touchable>
+        {member.isSample && <Tag tone="lavender" label={t('chat.sample')} style={styles.sample} />}
         <IconButton icon="ellipsis-horizontal" label={t('chat.menu')} onPress={showMenu} />
       </BackHeader>
       {menuOpen && (
@@ -111,5 +111,6 @@ const styles = StyleSheet.create({
   member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   photo: { width: 36, height: 36, borderRadius: radius.pill },
   name: { flexShrink: 1 },
+  sample: { alignSelf: 'center' },
   actions: { gap: space.sm },
 });
