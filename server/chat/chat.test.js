@@ -182,9 +182,18 @@ test('a photo serves one message, from its uploader, for the two members', async
 
 test('a flood is refused, and another chat goes on', async () => {
   const [loud, quiet] = [await couple(), await couple()];
-  const flood = upTo(400).map(() => refusalOf(loud.ana.socket, text(loud.matchId)));
+  const flood = upTo(800).map(() => refusalOf(loud.ana.socket, text(loud.matchId)));
   assert.equal((await send(quiet.ana.socket, text(quiet.matchId))).status, 'sent');
   const codes = await Promise.all(flood);
   assert.deepEqual(new Set(codes), new Set([undefined, 'too_many_requests']));
   assert.equal((await loud.sideOf(loud.bo)).unread, codes.filter((code) => !code).length);
+});
+
+test('a burst of 200 sends is stored whole and in order', async () => {
+  const { ana, matchId } = await couple();
+  const acks = await Promise.all(upTo(200).map(() => send(ana.socket, text(matchId))));
+  assert.deepEqual(
+    acks.map(({ seq }) => seq),
+    upTo(200)
+  );
 });

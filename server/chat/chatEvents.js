@@ -8,7 +8,7 @@ import { parse } from '../platform/parse.js';
 import { createRateLimit } from '../platform/rateLimit.js';
 import { asRefusal, Refusal } from '../platform/refusal.js';
 
-const MAX_BACKLOG = 100;
+const MAX_BACKLOG = 250;
 
 /** Returns `inTurn(work)`. One at a time keeps a socket's order, and its share of the database. */
 function createLine() {
