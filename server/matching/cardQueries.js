@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { opaque } from '../platform/database/opaque.js';
 import { firstRow } from '../platform/database/rows.js';
 
 async function findProfiles(db, condition) {
@@ -17,6 +18,7 @@ async function findProfiles(db, condition) {
 }
 
 export const findProfilesByNumber = (db, numbers) =>
-  findProfiles(db, sql`number = any(${numbers})`);
+  findProfiles(db, sql`number = any(${opaque(numbers, 'int[]')})`);
 
-export const findProfilesById = (db, ids) => findProfiles(db, sql`id = any(${ids})`);
+export const findProfilesById = (db, ids) =>
+  findProfiles(db, sql`id = any(${opaque(ids, 'uuid[]')})`);

@@ -4,7 +4,7 @@ create table member_changes (
   number integer primary key,
   xid xid8 not null
 );
-create index member_changes_by_xid on member_changes (xid);
+create index member_changes_by_xid on member_changes (xid) include (number);
 
 create function stamp_member(member_number integer) returns void language sql as $$
   insert into member_changes values (member_number, pg_current_xact_id())

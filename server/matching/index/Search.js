@@ -1,4 +1,4 @@
-import { BOOST_FACTOR, boostFactor } from '@adult-dating-chat/rules/matching/boost';
+import { boostFactor } from '@adult-dating-chat/rules/matching/boost';
 import { closeness, overlap, rankOf, score } from '@adult-dating-chat/rules/matching/compatibility';
 import { distanceKm, GRID_STEPS_PER_DEGREE } from '@adult-dating-chat/rules/matching/distance';
 import {
@@ -23,6 +23,7 @@ import {
 } from './Bucket.js';
 import { Leaders } from './Leaders.js';
 import { NumberSet } from './NumberSet.js';
+import { pointsNeeded, Sieve } from './Sieve.js';
 import { forEachCellAround, nearestKmOfCell } from './grid.js';
 
 // Neighbours share grid points, so a distance is worked out once for each point of a tile.
@@ -46,6 +47,7 @@ export class Search {
     this.now = now;
     this.seeker = seekerOf(viewer, now);
     this.mine = this.seeker.traits;
+    this.sieve = new Sieve(this.mine);
     this.origin = pointOf(this.mine);
     this.interestCount = countBits(this.mine.lowInterests, this.mine.highInterests);
     this.lifestyleCount = countBits(this.mine.lifestyle, 0);
@@ -125,25 +127,24 @@ export class Search {
     return found.sort((a, b) => a.nearestKm - b.nearestKm);
   }
 
-  /** The hot loop. Almost everyone fails its one test, even at the cell's nearest point. */
+  /** Almost everyone falls short of the bar, even at the cell's nearest point. */
   #rankBucket(bucket, nearest, leaders) {
-    const { words, size } = bucket;
-    for (let row = 0; row < size; row++) {
-      const at = row * RECORD;
-      const ceiling = this.#scoreOf(words, at, nearest);
-      if (ceiling * (isTimed(words[at + SUMMARY]) ? BOOST_FACTOR : 1) >= leaders.bar) {
-        this.#consider(bucket, row, leaders);
-      }
+    let needed = pointsNeeded(leaders.bar, nearest);
+    for (let row = 0; (row = this.sieve.next(bucket, row, needed)) < bucket.size; row++) {
+      if (this.#consider(bucket, row, leaders)) needed = pointsNeeded(leaders.bar, nearest);
     }
   }
 
+  /** Returns whether the bar may have risen. */
   #consider(bucket, row, leaders) {
     const km = this.#kmIfFitting(bucket, row);
-    if (!isWithinReach(this.seeker, km)) return;
+    if (!isWithinReach(this.seeker, km)) return false;
     const total =
       this.#scoreOf(bucket.words, row * RECORD, closeness(km, this.seeker.maxKm)) *
       boostFactor(this.#timerOf(bucket, row)?.boostUntil ?? 0, this.now);
-    if (total >= leaders.bar) leaders.offer(bucket.numberAt(row), rankOf(total));
+    if (total < leaders.bar) return false;
+    leaders.offer(bucket.numberAt(row), rankOf(total));
+    return true;
   }
 
   #scoreOf(words, at, near) {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { opaque } from '../../platform/database/opaque.js';
 import { firstRow } from '../../platform/database/rows.js';
 
 // Rows travel as one JSON array, which parses far faster than as many rows of arrays.
@@ -40,15 +41,18 @@ export async function readMemberRange(db, after, upTo) {
  */
 export function readChanges(db, snapshot) {
   const [, xmax, running] = snapshot.split(':');
-  // The upper bound and `offset 0` change no answer. They keep the planner on the indexes.
+  // Asking for ranges, behind `offset 0`, keeps the planner on the indexes even after a bulk load.
   return firstRow(
     db,
     sql`select pg_current_snapshot()::text as snapshot,
         coalesce(json_agg(json_build_object('number', c.number, 'member', (
           select to_json(m) from (${INDEXED_MEMBERS} and number = c.number offset 0) m
         ))), '[]') as changes
-      from member_changes c
-      where (xid >= ${xmax}::text::xid8 and xid < pg_snapshot_xmax(pg_current_snapshot()))
-        or xid = any(string_to_array(${running}, ',')::xid8[])`
+      from (
+        select ${xmax}::text::xid8, pg_snapshot_xmax(pg_current_snapshot())
+        union all
+        select xid, xid from unnest(string_to_array(${opaque(running, 'text')}, ',')::xid8[]) xid
+      ) unseen (low, high),
+      lateral (select number from member_changes where xid between low and high offset 0) c`
   );
 }

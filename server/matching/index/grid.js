@@ -1,4 +1,4 @@
-// The globe as quarter-degree cells. Positions here are in grid steps, hundredths of a degree.
+// The globe in cells a tenth of a degree wide. Positions are in grid steps, hundredths of a degree.
 import {
   arcKm,
   cosDegrees,
@@ -6,7 +6,7 @@ import {
   KM_PER_DEGREE_OF_LATITUDE,
 } from '@adult-dating-chat/rules/matching/distance';
 
-const CELL = STEPS / 4;
+const CELL = STEPS / 10;
 const POLE = 90 * STEPS;
 const HALF_TURN = 180 * STEPS;
 const COLUMNS = (2 * HALF_TURN) / CELL;
