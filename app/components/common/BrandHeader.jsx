@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Photo from './Photo';
 import Touchable from './Touchable';
@@ -8,15 +8,18 @@ import Wordmark from './Wordmark';
 import { mainPhotoKey, useSession } from '../../stores/session';
 import { radius, sizes, space } from '../../utils/theme';
 
+const NARROW_PHONE = 360;
+
 /** The wordmark, then `children` as actions, then the member's own photo, which leads to Profile. */
 export default function BrandHeader({ children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const storageKey = useSession(mainPhotoKey);
+  const size = useWindowDimensions().width < NARROW_PHONE ? 18 : 22;
 
   return (
     <View style={styles.header}>
-      <Wordmark role="heading" size={22} numberOfLines={1} style={styles.wordmark} />
+      <Wordmark role="heading" size={size} numberOfLines={1} style={styles.wordmark} />
       {children}
       <Touchable
         label={t('common.yourProfile')}
