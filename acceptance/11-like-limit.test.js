@@ -15,6 +15,7 @@ import {
 } from './deckPage.js';
 import { appForTests } from './support/app.js';
 import { assertAccessible, button, screenshot, see } from './support/page.js';
+import { buy } from './vipPage.js';
 import { FREE_LIKES, LIKE_WINDOW } from '../rules/matching/likeAllowance.js';
 
 const app = appForTests();
@@ -68,4 +69,16 @@ test('when the likes went on another device, the server refuses like 51 and its 
     [403]
   );
   assert.equal(await likesOf(viewer), FREE_LIKES);
+});
+
+test('"Out of likes" leads to the Paywall, and a VIP likes on', async () => {
+  const { viewer, order, device } = await foundTown(app.server, 2);
+  await spendLikes(app.server, viewer, FREE_LIKES);
+  const page = await app.open(device);
+  await see(page, 'No likes left');
+  await decide(page, 'Like', order[0]);
+  await button(page, 'Get unlimited likes').click();
+  await buy(page);
+  await decide(page, 'Like', order[0]);
+  await until(async () => (await likesOf(viewer)) === FREE_LIKES + 1);
 });
