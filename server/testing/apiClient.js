@@ -35,6 +35,8 @@ export function clientFor(url, token) {
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(isJson && { 'content-type': 'application/json' }),
+      // Jest blocks while it compiles, and would then reuse a connection that has timed out.
+      ...(process.env.JEST_WORKER_ID && { connection: 'close' }),
       ...extraHeaders,
     };
     const body = isJson ? JSON.stringify(payload) : payload;
