@@ -20,7 +20,9 @@ export default async function startServer() {
   globalThis.serverProcess = server;
   Object.assign(process.env, { TEST_SERVER_URL: url, TEST_SERVER_DATA: dataDir });
 
-  while (!(await fetch(`${url}/health`).catch(() => null))?.ok) {
+  // A connection kept open would time out while Jest compiles, and fail the first test to reuse it.
+  const headers = { connection: 'close' };
+  while (!(await fetch(`${url}/health`, { headers }).catch(() => null))?.ok) {
     if (server.exitCode !== null) throw new Error('The server stopped before it was ready.');
     await pause(100);
   }
