@@ -6,7 +6,10 @@ const EARLIEST_BIRTH_DATE = '1900-01-01';
 export const dayNumberOfDate = (date) => Number(date.replaceAll('-', ''));
 
 /** The UTC date of a moment, in the same form. */
-export const dayNumberAt = (now) => dayNumberOfDate(new Date(now).toISOString().slice(0, 10));
+export function dayNumberAt(now) {
+  const date = new Date(now);
+  return date.getUTCFullYear() * 10000 + (date.getUTCMonth() + 1) * 100 + date.getUTCDate();
+}
 
 /** Whole years between two day numbers. 29 February passes on 1 March in a common year. */
 export const yearsBetween = (birthDay, today) => Math.floor((today - birthDay) / 10000);

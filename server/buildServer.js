@@ -68,7 +68,7 @@ async function createServices(app, { settings, clock, codeSenders, afterEdit }) 
  * `afterEdit(services, memberId)`, if given, runs after a member changes their own account.
  */
 export async function buildServer(parts) {
-  const app = await createHttpServer(parts.settings);
+  const app = createHttpServer(parts.settings);
   const services = await createServices(app, parts);
   app.addHook('preClose', async () => services.live.close());
   app.addHook('onClose', () => services.db.destroy());

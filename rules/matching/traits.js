@@ -5,7 +5,7 @@ import { dayNumberOfDate } from '../age.js';
 import { isVerified } from '../standing.js';
 import { GENDERS, INTENTIONS, INTERESTS, LIFESTYLE_TAGS } from '../vocabulary.js';
 
-const BITS_PER_WORD = 30;
+export const BITS_PER_WORD = 30;
 
 function maskOver(list) {
   if (list.length > BITS_PER_WORD) throw new RangeError('The list no longer fits its bit mask.');

@@ -18,16 +18,20 @@ const ACCESS = {
   },
 };
 
-/** Sets `request.member`. A route that says nothing is for onboarded members in good standing. */
+/**
+ * Sets `request.member`. A route that says nothing is for onboarded members in good standing. One
+ * that needs more of the member may give `config.findMember`, to read it along with the session.
+ */
 export function guardRoutes(app, services) {
   const takeRequest = createRateLimit(services.settings.memberRateLimit, MINUTE);
   app.decorateRequest('member', null);
 
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const { access = 'onboarded' } = request.routeOptions.config;
+    const { access = 'onboarded', findMember } = request.routeOptions.config;
     if (access === 'public') return;
-    request.member = await authenticate(services, bearerToken(request.headers));
+    const find = findMember && ((session) => findMember(services, session, request));
+    request.member = await authenticate(services, bearerToken(request.headers), find);
     await takeRequest(request.member.id);
     ACCESS[access](request.member);
   });

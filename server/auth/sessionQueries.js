@@ -1,6 +1,7 @@
 import { DEFAULT_PREFERENCES } from '@adult-dating-chat/rules/limits';
 import { sql } from 'kysely';
 
+import { compiledOnce } from '../platform/database/compiledOnce.js';
 import { firstRow } from '../platform/database/rows.js';
 
 export async function findOrCreateUser(trx, { authId, addressHash, now }) {
@@ -17,12 +18,12 @@ export async function findOrCreateUser(trx, { authId, addressHash, now }) {
 
 export const insertSession = (db, session) => db.insertInto('sessions').values(session).execute();
 
-export const findSessionMember = (db, tokenHash) =>
-  firstRow(
-    db,
-    sql`select m.*, s.last_used_at from sessions s join members m on m.id = s.user_id
-      where s.token_hash = ${tokenHash}`
-  );
+/** SQL: the member whose session this is. */
+export const sessionMember = (tokenHash) =>
+  sql`select m.*, s.last_used_at from sessions s join members m on m.id = s.user_id
+    where s.token_hash = ${tokenHash}`;
+
+export const findSessionMember = compiledOnce(({ tokenHash }) => sessionMember(tokenHash));
 
 export const touchSession = (db, tokenHash, now) =>
   sql`update sessions set last_used_at = ${new Date(now)} where token_hash = ${tokenHash}`.execute(

@@ -26,12 +26,16 @@ export async function openSession(db, userId, now) {
   return token;
 }
 
-/** The member whose session this is, with `role`, `status` and `tokenHash`. */
-export async function authenticate(services, token) {
+/** The member whose session this is, with `role`, `status` and `tokenHash`, as `find` reads them. */
+export async function authenticate(
+  services,
+  token,
+  find = (session) => findSessionMember(services.db, session)
+) {
   if (typeof token !== 'string') throw new Refusal('session_over');
   const tokenHash = hashToken(token);
   const now = services.clock.now();
-  const member = await findSessionMember(services.db, tokenHash);
+  const member = await find({ tokenHash });
   if (!member || member.deleting || now - member.lastUsedAt >= IDLE_LIMIT) {
     throw new Refusal('session_over');
   }

@@ -35,7 +35,8 @@ export function cardFor(viewer, other, now) {
 /** Returns a Map from each of `keys` that still exists to its card, in the order of `keys`. */
 const cardsBy = (field, findProfiles) =>
   async function loadCards({ db, clock }, viewer, keys) {
-    const profiles = keys.length > 0 ? await findProfiles(db, keys) : [];
+    if (keys.length === 0) return new Map();
+    const { profiles } = await findProfiles(db, { keys });
     const byKey = new Map(profiles.map((profile) => [profile[field], profile]));
     const now = clock.now();
     return new Map(

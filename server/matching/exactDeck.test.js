@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 
-import { LISBON, must } from '../testing/apiClient.js';
+import { must } from '../testing/apiClient.js';
 import { kmBetween, readWorld } from '../testing/bruteForce.js';
-import { anyMemberAround, assertExactDeck, SEED, START } from '../testing/deckCheck.js';
+import { anyMemberAround, assertExactDeck, PLACES, SEED, START } from '../testing/deckCheck.js';
 import {
   addMembers,
   addReport,
@@ -26,15 +26,6 @@ const idsOf = (some) => some.map((one) => one.id);
 const deckOf = async (member, query = '') =>
   idsOf(must(await member.at(server).get(`/discover?${query}`)).cards);
 const inFuture = (ms) => new Date(server.clock.now() + ms);
-
-const PLACES = {
-  'in a city': LISBON,
-  'at (0, 0)': { lat: 0, lng: 0 },
-  'across the date line': { lat: -16.8, lng: 180 },
-  'across the date line in the Arctic': { lat: 71, lng: -179.99 },
-  'at the North Pole': { lat: 90, lng: 0 },
-  'near the South Pole': { lat: -89.5, lng: 45 },
-};
 
 for (const [where, centre] of Object.entries(PLACES)) {
   test(`decks equal brute force ${where}`, async () => {

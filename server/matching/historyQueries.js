@@ -1,51 +1,67 @@
-// What a member has done, as the index needs it. Long lists of numbers travel packed as bytes.
-import { FREE_LIKES, likeWindowStart } from '@adult-dating-chat/rules/matching/likeAllowance';
+// What a member, `me`, has done, as the index needs it. Lists of numbers travel packed as bytes.
+import { FREE_LIKES } from '@adult-dating-chat/rules/matching/likeAllowance';
 import { sql } from 'kysely';
 
+import { unseenStamps } from './index/feedQueries.js';
+import { sessionMember } from '../auth/sessionQueries.js';
+import { compiledOnce } from '../platform/database/compiledOnce.js';
 import { opaque } from '../platform/database/opaque.js';
-import { firstRow } from '../platform/database/rows.js';
 
 /** SQL: one row of `count` and `oldest_at`, as `likeAllowance` takes them. */
-export const recentLikes = (number, now) => sql`
+export const recentLikes = (since) => sql`
   select count(*) as count, min(created_at) as oldest_at from (
     select created_at from swipes
-    where from_number = ${opaque(number, 'int')} and action = 'like'
-      and created_at > ${opaque(new Date(likeWindowStart(now)), 'timestamptz')}
+    where from_number = me.number and action = 'like' and created_at > ${opaque(since, 'timestamptz')}
     order by created_at desc limit ${sql.lit(FREE_LIKES)}
   ) newest`;
 
 /** SQL: the member's latest swipe. */
-export const latestSwipe = (number) =>
-  sql`select * from swipes where from_number = ${opaque(number, 'int')} order by seq desc limit 1`;
+export const LATEST_SWIPE = sql`
+  select * from swipes where from_number = me.number order by seq desc limit 1`;
 
-const swiped = ({ number }) =>
-  sql`select string_agg(int4send(to_number), '') from swipes
-    where from_number = ${opaque(number, 'int')} and not undone`;
+const LOOSE_SWIPES = sql`
+  select string_agg(int4send(to_number), '') as to_numbers, max(seq) as last_seq from swipes
+  where from_number = me.number and not undone
+    and seq > (select coalesce(max(last_seq), 0) from swipe_batches where from_number = me.number)`;
 
-const blockedEitherWay = ({ id, addressHash }) => sql`
-  select string_agg(int4send(number), '') from (
+const SWIPED_AND_BLOCKED = sql`
+  (select string_agg(to_numbers, '') from swipe_batches where from_number = me.number) as batched,
+  (select to_numbers from (${LOOSE_SWIPES}) loose) as loose,
+  (select string_agg(int4send(number), '') from (
     select unnest(array(select number from users where address_hash = blocked_hash)) as number
-    from blocks where blocker_id = ${opaque(id, 'uuid')}
+    from blocks where blocker_id = me.id
     union all
     select (select number from users where id = blocker_id)
-    from blocks where blocked_hash = ${opaque(addressHash, 'text')}
-  ) others`;
+    from blocks where blocked_hash = me.address_hash
+  ) others) as blocked`;
 
-export const findDeckHistory = (db, viewer, heldIds, now) =>
-  firstRow(
-    db,
-    sql`select (${swiped(viewer)}) as swiped, (${blockedEitherWay(viewer)}) as blocked,
-        (select coalesce(json_object_agg(id, number), '{}') from users where id = any(${opaque(heldIds, 'uuid[]')})) as held,
-        likes.count, likes.oldest_at
-      from (${recentLikes(viewer.number, now)}) likes`
-  );
+const withDeckHistory = (member, { heldIds, likesSince, xmax, running }) => sql`
+  select me.*, ${SWIPED_AND_BLOCKED}, likes.count, likes.oldest_at,
+    (select coalesce(json_object_agg(id, number), '{}') from users
+      where id = any(${opaque(heldIds, 'uuid[]')})) as held,
+    exists (${unseenStamps({ xmax, running })}) as index_is_behind
+  from (${member}) me, lateral (${recentLikes(likesSince)}) likes`;
 
-export const findLikesHistory = (db, viewer) =>
-  firstRow(
-    db,
-    sql`select (${swiped(viewer)}) as swiped, (${blockedEitherWay(viewer)}) as blocked,
+export const findViewerBySession = compiledOnce((values) =>
+  withDeckHistory(sessionMember(values.tokenHash), values)
+);
+
+export const findViewerById = compiledOnce((values) =>
+  withDeckHistory(sql`select * from members where id = ${values.id}`, values)
+);
+
+export const findLikesHistory = compiledOnce(
+  ({ id }) => sql`
+    select ${SWIPED_AND_BLOCKED},
       (select string_agg(int4send(from_number), '') from swipes
-        where to_number = ${opaque(viewer.number, 'int')} and action = 'like') as admirers,
-      (select to_number from (${latestSwipe(viewer.number)}) latest
-        where action = 'pass' and not undone) as undoable`
-  );
+        where to_number = me.number and action = 'like') as admirers,
+      (select to_number from (${LATEST_SWIPE}) latest
+        where action = 'pass' and not undone) as undoable
+    from users me where id = ${id}`
+);
+
+/** Needs the member's lock, or it could miss a swipe or keep an undone one. */
+export const batchLooseSwipes = (trx, id) =>
+  sql`insert into swipe_batches (from_number, last_seq, to_numbers)
+    select me.number, last_seq, to_numbers from users me, lateral (${LOOSE_SWIPES}) loose
+    where me.id = ${id} and last_seq is not null`.execute(trx);

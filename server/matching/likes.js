@@ -17,8 +17,9 @@ export async function listLikes(services, viewer, query) {
 
   // If a pass lowered the count while it could be undone, passing and undoing would name admirers.
   const stillCounted = vip ? null : history.undoable;
+  const swiped = unpackNumbers(history.batched, history.loose);
   const { count, entries } = new Search(members.index, viewer, clock.now())
-    .skip(unpackNumbers(history.swiped).filter((number) => number !== stillCounted))
+    .skip(swiped.filter((number) => number !== stillCounted))
     .skip(unpackNumbers(history.blocked))
     .rankAmong(unpackNumbers(history.admirers), { limit: vip ? PAGE_FETCH : 0, after });
 

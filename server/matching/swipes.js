@@ -1,4 +1,4 @@
-import { likeAllowance } from '@adult-dating-chat/rules/matching/likeAllowance';
+import { likeAllowance, likeWindowStart } from '@adult-dating-chat/rules/matching/likeAllowance';
 import { isAvailable, isVip } from '@adult-dating-chat/rules/standing';
 
 import { cardsById } from './cards.js';
@@ -14,7 +14,8 @@ const isReachable = ({ target, blocked }, now) => !blocked && isAvailable(target
 /** Decides and saves a swipe. `likes` is the swiper's recent likes once it is done. */
 async function recordSwipe(trx, swiper, { id, toId, action }, now) {
   await lockMembers(trx, [swiper.id, toId]);
-  const facts = await findSwipeFacts(trx, swiper, { id, toId }, now);
+  const likesSince = new Date(likeWindowStart(now));
+  const facts = await findSwipeFacts(trx, { swiperId: swiper.id, id, toId, likesSince });
   if (!facts) throw new Refusal('session_over');
   const { firstTry, toNumber } = facts;
   const likes = { vip: isVip(swiper, now), count: facts.count, oldestAt: facts.oldestAt };
@@ -31,7 +32,8 @@ async function recordSwipe(trx, swiper, { id, toId, action }, now) {
   const isLike = action === 'like';
   if (isLike && likeAllowance(likes).likesLeft === 0) throw new Refusal('out_of_likes');
   const madeMatch = isLike && facts.likesMe;
-  await insertSwipe(trx, { id, fromNumber: swiper.number, toNumber, action, madeMatch, now });
+  const saved = { id, fromNumber: swiper.number, toNumber, action, madeMatch };
+  await insertSwipe(trx, { ...saved, createdAt: new Date(now) });
   if (!isLike) return { likes };
 
   return {

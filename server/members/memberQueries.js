@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 
+import { compiledOnce } from '../platform/database/compiledOnce.js';
+import { opaque } from '../platform/database/opaque.js';
 import { allRows, firstRow } from '../platform/database/rows.js';
 
 export const findMember = (db, id) => firstRow(db, sql`select * from members where id = ${id}`);
@@ -17,12 +19,16 @@ export const findOwnAccount = (db, id) =>
       from members m where id = ${id}`
   );
 
+const lockRows = compiledOnce(
+  ({ ids }) => sql`select from users where id = any(${opaque(ids, 'uuid[]')})
+    order by id for no key update`
+);
+
 /**
  * Whatever changes what two members are to each other takes this lock first, and reads in a later
  * statement. Id order keeps two such transactions from waiting on each other.
  */
-export const lockMembers = (trx, ids) =>
-  sql`select from users where id = any(${ids}) order by id for no key update`.execute(trx);
+export const lockMembers = (trx, ids) => lockRows(trx, { ids });
 
 export const updateUser = (db, id, changes) =>
   db.updateTable('users').set(changes).where('id', '=', id).execute();

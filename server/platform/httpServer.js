@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
+import helmet from 'helmet';
 import { readFileSync } from 'node:fs';
 
 import { loggerOptions } from './logging.js';
@@ -29,7 +29,7 @@ const securityHeaders = ({ trial, sentryDsn }) => ({
 });
 
 /** Fastify with no routes yet: TLS, headers, logging and the one error handler. */
-export async function createHttpServer(settings) {
+export function createHttpServer(settings) {
   const { tls, trustProxy, trial, logLevel } = settings;
   const app = Fastify({
     https: tls && { cert: readFileSync(tls.cert), key: readFileSync(tls.key) },
@@ -47,7 +47,9 @@ export async function createHttpServer(settings) {
     body === '' ? done(null) : parseJson(request, body, done)
   );
 
-  await app.register(helmet, securityHeaders(settings));
+  // Fastify's plugin for helmet would work the headers out again for every request.
+  const secure = helmet(securityHeaders(settings));
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, done));
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(new Refusal('not_found'), request, reply));
 

@@ -7,7 +7,7 @@ import {
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 
-import { must } from './apiClient.js';
+import { LISBON, must } from './apiClient.js';
 import { expectedDeck } from './bruteForce.js';
 
 /** Set TEST_SEED to explore other cases. */
@@ -15,6 +15,15 @@ export const SEED = Number(process.env.TEST_SEED ?? 20280229);
 
 /** Hours before a 29 February, so that passing time crosses birthdays. */
 export const START = '2028-02-28T20:00:00Z';
+
+export const PLACES = {
+  'in a city': LISBON,
+  'at (0, 0)': { lat: 0, lng: 0 },
+  'across the date line': { lat: -16.8, lng: 180 },
+  'across the date line in the Arctic': { lat: 71, lng: -179.99 },
+  'at the North Pole': { lat: 90, lng: 0 },
+  'near the South Pole': { lat: -89.5, lng: 45 },
+};
 
 // Few tags, from both ends of each list, so that overlaps and ties are common.
 const interests = [...INTERESTS.slice(0, 3), ...INTERESTS.slice(28, 32), ...INTERESTS.slice(-3)];

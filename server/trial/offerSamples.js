@@ -13,6 +13,7 @@ import { samplePhotos } from './samplePhotos.js';
 import { kindredSampleFor, sampleFor } from './sampleProfile.js';
 import * as queries from './sampleQueries.js';
 import { dealDeck } from '../matching/discover.js';
+import { viewerById } from '../matching/viewer.js';
 import { discardMedia } from '../media/mediaOperations.js';
 import { findMember, lockMembers } from '../members/memberQueries.js';
 import { inTransaction } from '../platform/database/rows.js';
@@ -60,7 +61,9 @@ async function restock(services, viewer, { fitting, unfitting }) {
   await addSamples(services, viewer, all.slice(fitting.length));
 }
 
-async function findAdmirers(services, viewer, fitting) {
+async function findAdmirers(services, { id }, fitting) {
+  const viewer = await viewerById(services, { id });
+  if (!viewer) return [];
   const { cards } = await dealDeck(services, viewer, { limit: FULL_SUPPLY, exclude: [] });
   const sampleIds = (some) => some.filter((card) => card.isSample).map((card) => card.id);
   const early = sampleIds(cards.slice(0, FIRST_CARDS));

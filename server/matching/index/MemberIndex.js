@@ -2,24 +2,18 @@ import { isListed } from '@adult-dating-chat/rules/matching/eligibility';
 import { traitsOf } from '@adult-dating-chat/rules/matching/traits';
 import { unavailableUntil } from '@adult-dating-chat/rules/standing';
 
-import { Bucket } from './Bucket.js';
-import { cellOf } from './grid.js';
+import { Bucket, resized } from './Bucket.js';
+import { Region } from './Region.js';
 
 export const ID_BYTES = 16;
 const GROWTH = 1.25;
 
-function grown(array, length) {
-  const larger = new array.constructor(length);
-  larger.set(array);
-  return larger;
-}
-
-/** Every member who can be liked, by number, packed by cell and gender. It holds no SQL. */
+/** Every member who can be liked, by number, packed by gender, intention and region. */
 export class MemberIndex {
-  /** Cell → its buckets, one for each gender found there. */
-  cells = new Map();
+  /** `{gender, intention, globe}` for each such pair. `globe` is the region that holds all others. */
+  groups = [];
   /** Those whom Discover does not offer, such as paused members, can still appear in Likes. */
-  unlisted = new Bucket(1, 0);
+  unlisted = new Bucket(1);
   /** Number → `{boostUntil, unavailableUntil}`, for the few who have either. */
   timers = new Map();
 
@@ -27,6 +21,11 @@ export class MemberIndex {
   serials = new Int32Array(0);
   rows = new Int32Array(0);
   ids = new Uint8Array(0);
+
+  /** A region with a `crowd` is halved, so a city has small regions and the country large ones. */
+  constructor({ crowd = 1024 } = {}) {
+    this.crowd = crowd;
+  }
 
   /** One more than the highest number there is room for. */
   get capacity() {
@@ -49,12 +48,14 @@ export class MemberIndex {
 
     const timed = Math.max(timer.boostUntil, timer.unavailableUntil) > now;
     const traits = traitsOf(member);
-    const bucket = isListed(member) ? this.#bucketFor(traits) : this.unlisted;
     if (number >= this.capacity) this.#resize(Math.ceil(number * GROWTH) + 1);
-    this.serials[number] = bucket.serial;
-    this.rows[number] = bucket.add(number, traits, timed);
     this.ids.set(Buffer.from(member.id.replaceAll('-', ''), 'hex'), number * ID_BYTES);
     if (timed) this.timers.set(number, timer);
+    if (!isListed(member)) return this.#addTo(this.unlisted, number, traits, timed);
+
+    const region = this.#globeFor(traits).smallestAround(traits);
+    this.#addTo(this.#bucketIn(region), number, traits, timed);
+    if (region.bucket.size >= this.crowd && !region.isPoint) this.#split(region);
   }
 
   remove(number) {
@@ -67,20 +68,36 @@ export class MemberIndex {
     this.timers.delete(number);
   }
 
-  #bucketFor(traits) {
-    const cell = cellOf(traits);
-    const neighbours = this.cells.get(cell) ?? [];
-    const known = neighbours.find((bucket) => bucket.gender === traits.gender);
-    if (known) return known;
-    const bucket = new Bucket(this.buckets.length, traits.gender);
-    this.buckets.push(bucket);
-    this.cells.set(cell, neighbours.concat(bucket));
-    return bucket;
+  #addTo(bucket, number, traits, timed) {
+    this.serials[number] = bucket.serial;
+    this.rows[number] = bucket.add(number, traits, timed);
+  }
+
+  #globeFor({ gender, intention }) {
+    let group = this.groups.find((one) => one.gender === gender && one.intention === intention);
+    if (!group) this.groups.push((group = { gender, intention, globe: new Region() }));
+    return group.globe;
+  }
+
+  #bucketIn(region) {
+    if (!region.bucket) this.buckets.push((region.bucket = new Bucket(this.buckets.length)));
+    return region.bucket;
+  }
+
+  #split(region) {
+    const { bucket } = region;
+    this.buckets[bucket.serial] = null;
+    region.split();
+    for (let row = 0; row < bucket.size; row++) {
+      const traits = bucket.read(row);
+      const half = this.#bucketIn(region.smallestAround(traits));
+      this.#addTo(half, bucket.numberAt(row), traits, bucket.isTimed(row));
+    }
   }
 
   #resize(capacity) {
-    this.serials = grown(this.serials, capacity);
-    this.rows = grown(this.rows, capacity);
-    this.ids = grown(this.ids, capacity * ID_BYTES);
+    this.serials = resized(this.serials, capacity);
+    this.rows = resized(this.rows, capacity);
+    this.ids = resized(this.ids, capacity * ID_BYTES);
   }
 }

@@ -1,9 +1,13 @@
-/** Reads member numbers that PostgreSQL sent as consecutive big-endian integers. */
-export function unpackNumbers(bytes) {
-  if (!bytes) return new Int32Array(0);
+export const NUMBER_BYTES = 4;
+
+/** Reads member numbers that PostgreSQL sent as consecutive big-endian integers. A list may be null. */
+export function unpackNumbers(...lists) {
+  const bytes = Buffer.concat(lists.filter(Boolean));
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const numbers = new Int32Array(bytes.byteLength / 4);
-  for (let place = 0; place < numbers.length; place++) numbers[place] = view.getInt32(place * 4);
+  const numbers = new Int32Array(bytes.byteLength / NUMBER_BYTES);
+  for (let place = 0; place < numbers.length; place++) {
+    numbers[place] = view.getInt32(place * NUMBER_BYTES);
+  }
   return numbers;
 }
 
@@ -21,7 +25,8 @@ export class NumberSet {
     return this;
   }
 
-  has(number) {
-    return (this.bits[number >> 5] & (1 << number)) !== 0;
+  /** 1 for a number in the set, else 0. */
+  bitFor(number) {
+    return (this.bits[number >> 5] >>> number) & 1;
   }
 }

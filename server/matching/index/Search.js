@@ -9,25 +9,12 @@ import {
 } from '@adult-dating-chat/rules/matching/eligibility';
 import { countBits } from '@adult-dating-chat/rules/matching/traits';
 
-import {
-  blankCandidate,
-  HIGH_INTERESTS,
-  intentionIn,
-  interestCountIn,
-  isTimed,
-  LIFESTYLE,
-  lifestyleCountIn,
-  LOW_INTERESTS,
-  RECORD,
-  SUMMARY,
-} from './Bucket.js';
 import { Leaders } from './Leaders.js';
 import { NumberSet } from './NumberSet.js';
-import { pointsNeeded, Sieve } from './Sieve.js';
-import { forEachCellAround, nearestKmOfCell } from './grid.js';
+import { Sieve, SIFT_ROWS } from './Sieve.js';
 
 // Neighbours share grid points, so a distance is worked out once for each point of a tile.
-const TILE_BITS = 6;
+const TILE_BITS = 5;
 const TILE_MASK = (1 << TILE_BITS) - 1;
 const NO_POINT = 0x7fffffff;
 
@@ -38,7 +25,6 @@ const pointOf = ({ latSteps, lngSteps }) => ({
 
 /** One viewer's questions to the index. Use it at once: the next refresh may move rows. */
 export class Search {
-  candidate = blankCandidate();
   tilePoints = new Int32Array(1 << (2 * TILE_BITS)).fill(NO_POINT);
   tileKm = new Float64Array(1 << (2 * TILE_BITS));
 
@@ -62,9 +48,10 @@ export class Search {
   /** The numbers of the best `limit` people on offer, best first. */
   best(limit) {
     const leaders = new Leaders(this.index, limit);
-    for (const { bucket, nearestKm } of this.#bucketsWithin(this.seeker.maxKm)) {
-      this.#rankBucket(bucket, closeness(nearestKm, this.seeker.maxKm), leaders);
-    }
+    const found = this.#bucketsWithin(this.seeker.maxKm);
+    // The most promising first, so that the bar rises early.
+    found.sort((a, b) => b.headStart - a.headStart);
+    for (const one of found) this.#rankBucket(one, leaders);
     return leaders.entries.map((entry) => entry.number);
   }
 
@@ -81,7 +68,8 @@ export class Search {
   /** The distance to the nearest person who fits in every other way, or null if beyond `limitKm`. */
   nearestKm(limitKm) {
     let nearest = Infinity;
-    for (const { bucket, nearestKm } of this.#bucketsWithin(limitKm)) {
+    const found = this.#bucketsWithin(limitKm).sort((a, b) => a.nearestKm - b.nearestKm);
+    for (const { bucket, nearestKm } of found) {
       if (nearestKm > nearest) break;
       for (let row = 0; row < bucket.size; row++) {
         nearest = Math.min(nearest, this.#kmIfFitting(bucket, row));
@@ -104,80 +92,92 @@ export class Search {
       const bucket = this.index.bucketOf(number);
       if (!bucket || !this.#isOpen(bucket, this.index.rows[number])) continue;
       count++;
-      const row = this.index.rows[number];
-      if (limit === 0 || this.#scoreOf(bucket.words, row * RECORD, 1) < leaders.bar) continue;
-      const isPlaced = bucket.read(row, this.candidate).located && this.mine.located;
-      const near = isPlaced ? closeness(this.#kmTo(this.candidate), this.seeker.maxKm) : 0;
-      leaders.offer(number, rankOf(this.#scoreOf(bucket.words, row * RECORD, near)));
+      if (limit === 0) continue;
+      const candidate = bucket.read(this.index.rows[number]);
+      if (this.#scoreOf(candidate, 1) < leaders.bar) continue;
+      const isPlaced = candidate.located && this.mine.located;
+      const near = isPlaced ? closeness(this.#kmTo(candidate), this.seeker.maxKm) : 0;
+      leaders.offer(number, rankOf(this.#scoreOf(candidate, near)));
     }
     return { count, entries: leaders.entries };
   }
 
-  /** Nearest first, so that the bar rises early. */
+  /** `headStart` is the most that intention and distance can add to a score in that bucket. */
   #bucketsWithin(km) {
+    const { seeker, mine } = this;
     const found = [];
-    forEachCellAround(this.mine, km, (cell) => {
-      const buckets = this.index.cells.get(cell);
-      const nearestKm = buckets ? nearestKmOfCell(this.mine, cell) : Infinity;
-      if (nearestKm > km) return;
-      for (const bucket of buckets) {
-        if (seeksGender(this.seeker, bucket.gender)) found.push({ bucket, nearestKm });
-      }
-    });
-    return found.sort((a, b) => a.nearestKm - b.nearestKm);
+    for (const { gender, intention, globe } of this.index.groups) {
+      if (!seeksGender(seeker, gender)) continue;
+      globe.forEachBucket(mine, km, (bucket, nearestKm) => {
+        const near = closeness(nearestKm, seeker.maxKm);
+        const headStart = score(0, Number(intention === mine.intention), 0, near);
+        found.push({ bucket, nearestKm, headStart });
+      });
+    }
+    return found;
   }
 
-  /** Almost everyone falls short of the bar, even at the cell's nearest point. */
-  #rankBucket(bucket, nearest, leaders) {
-    let needed = pointsNeeded(leaders.bar, nearest);
-    for (let row = 0; (row = this.sieve.next(bucket, row, needed)) < bucket.size; row++) {
-      if (this.#consider(bucket, row, leaders)) needed = pointsNeeded(leaders.bar, nearest);
+  #rankBucket({ bucket, headStart }, leaders) {
+    const { sieve } = this;
+    for (let start = 0; start < bucket.size; start += SIFT_ROWS) {
+      const passed = sieve.sift(bucket, start, leaders.bar - headStart);
+      const kept = this.#dropSkipped(bucket, sieve.rows, passed);
+      for (let nth = 0; nth < kept; nth++) this.#consider(bucket, sieve.rows[nth], leaders);
     }
   }
 
-  /** Returns whether the bar may have risen. */
-  #consider(bucket, row, leaders) {
-    const km = this.#kmIfFitting(bucket, row);
-    if (!isWithinReach(this.seeker, km)) return false;
-    const total =
-      this.#scoreOf(bucket.words, row * RECORD, closeness(km, this.seeker.maxKm)) *
-      boostFactor(this.#timerOf(bucket, row)?.boostUntil ?? 0, this.now);
-    if (total < leaders.bar) return false;
-    leaders.offer(bucket.numberAt(row), rankOf(total));
-    return true;
+  /** With no branch in the loop, the processor fetches many records from memory at once. */
+  #dropSkipped(bucket, rows, count) {
+    let kept = 0;
+    for (let nth = 0; nth < count; nth++) {
+      rows[kept] = rows[nth];
+      kept += 1 - this.skipped.bitFor(bucket.numberAt(rows[nth]));
+    }
+    return kept;
   }
 
-  #scoreOf(words, at, near) {
+  #consider(bucket, row, leaders) {
+    const candidate = this.#readIfFitting(bucket, row);
+    if (!candidate) return;
+    const km = this.#kmTo(candidate);
+    if (!isWithinReach(this.seeker, km)) return;
+    const total =
+      this.#scoreOf(candidate, closeness(km, this.seeker.maxKm)) *
+      boostFactor(this.#timerOf(bucket, row)?.boostUntil ?? 0, this.now);
+    if (total >= leaders.bar) leaders.offer(bucket.numberAt(row), rankOf(total));
+  }
+
+  #scoreOf({ lowInterests, highInterests, lifestyle, intention }, near) {
     const { mine } = this;
-    const summary = words[at + SUMMARY];
-    const sharedInterests = countBits(
-      words[at + LOW_INTERESTS] & mine.lowInterests,
-      words[at + HIGH_INTERESTS] & mine.highInterests
-    );
-    const sharedLifestyle = countBits(words[at + LIFESTYLE] & mine.lifestyle, 0);
+    const shared = countBits(lowInterests & mine.lowInterests, highInterests & mine.highInterests);
+    const alike = countBits(lifestyle & mine.lifestyle, 0);
     return score(
-      overlap(sharedInterests, this.interestCount, interestCountIn(summary)),
-      Number(intentionIn(summary) === mine.intention),
-      overlap(sharedLifestyle, this.lifestyleCount, lifestyleCountIn(summary)),
+      overlap(shared, this.interestCount, countBits(lowInterests, highInterests)),
+      Number(intention === mine.intention),
+      overlap(alike, this.lifestyleCount, countBits(lifestyle, 0)),
       near
     );
   }
 
   #timerOf(bucket, row) {
-    const timed = isTimed(bucket.words[row * RECORD + SUMMARY]);
-    return timed ? this.index.timers.get(bucket.numberAt(row)) : undefined;
+    return bucket.isTimed(row) ? this.index.timers.get(bucket.numberAt(row)) : undefined;
   }
 
   #isOpen(bucket, row) {
-    if (this.skipped.has(bucket.numberAt(row))) return false;
+    if (this.skipped.bitFor(bucket.numberAt(row))) return false;
     return (this.#timerOf(bucket, row)?.unavailableUntil ?? 0) <= this.now;
+  }
+
+  #readIfFitting(bucket, row) {
+    if (!this.#isOpen(bucket, row)) return null;
+    const candidate = bucket.read(row);
+    return fitsPreferences(this.seeker, candidate) ? candidate : null;
   }
 
   /** Infinity for anyone who is ruled out by something other than distance. */
   #kmIfFitting(bucket, row) {
-    if (!this.#isOpen(bucket, row)) return Infinity;
-    const candidate = bucket.read(row, this.candidate);
-    return fitsPreferences(this.seeker, candidate) ? this.#kmTo(candidate) : Infinity;
+    const candidate = this.#readIfFitting(bucket, row);
+    return candidate ? this.#kmTo(candidate) : Infinity;
   }
 
   #kmTo(candidate) {

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { compiledOnce } from '../../platform/database/compiledOnce.js';
 import { opaque } from '../../platform/database/opaque.js';
 import { firstRow } from '../../platform/database/rows.js';
 
@@ -36,23 +37,24 @@ export async function readMemberRange(db, after, upTo) {
 }
 
 /**
- * The present snapshot, and every member stamped by a transaction that `snapshot` did not see:
- * one that began later, or was still running. `member` is null for someone to forget.
+ * SQL: the members stamped by a transaction that a snapshot did not see: one that began later, or
+ * was still running. Asking for ranges, behind `offset 0`, keeps the planner on the indexes even
+ * after a bulk load.
  */
-export function readChanges(db, snapshot) {
-  const [, xmax, running] = snapshot.split(':');
-  // Asking for ranges, behind `offset 0`, keeps the planner on the indexes even after a bulk load.
-  return firstRow(
-    db,
-    sql`select pg_current_snapshot()::text as snapshot,
-        coalesce(json_agg(json_build_object('number', c.number, 'member', (
-          select to_json(m) from (${INDEXED_MEMBERS} and number = c.number offset 0) m
-        ))), '[]') as changes
-      from (
-        select ${xmax}::text::xid8, pg_snapshot_xmax(pg_current_snapshot())
-        union all
-        select xid, xid from unnest(string_to_array(${opaque(running, 'text')}, ',')::xid8[]) xid
-      ) unseen (low, high),
-      lateral (select number from member_changes where xid between low and high offset 0) c`
-  );
-}
+export const unseenStamps = ({ xmax, running }) => sql`
+  select number from (
+    select ${opaque(xmax, 'text')}::xid8, pg_snapshot_xmax(pg_current_snapshot())
+    union all
+    select xid, xid from unnest(string_to_array(${opaque(running, 'text')}, ',')::xid8[]) xid
+  ) unseen (low, high),
+  lateral (select number from member_changes where xid between low and high offset 0) stamped`;
+
+/** The present snapshot, and the members changed since. `member` is null for someone to forget. */
+export const readChanges = compiledOnce(
+  (position) => sql`
+    select pg_current_snapshot()::text as snapshot,
+      coalesce(json_agg(json_build_object('number', c.number, 'member', (
+        select to_json(m) from (${INDEXED_MEMBERS} and number = c.number offset 0) m
+      ))), '[]') as changes
+    from (${unseenStamps(position)}) c`
+);

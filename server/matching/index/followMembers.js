@@ -18,7 +18,7 @@ async function loadEveryone({ db, clock }, index, lastNumber) {
 
 /**
  * Builds the index and keeps it true. `refresh()` resolves, to the number of rows it read, once the
- * index holds everything that was committed before the call.
+ * index holds everything that was committed before the call. `position()` says how far it has read.
  */
 export async function followMembers({ db, clock }) {
   const index = new MemberIndex();
@@ -31,9 +31,14 @@ export async function followMembers({ db, clock }) {
   let latest = Promise.resolve();
   let waiting = null;
 
+  function position() {
+    const [, xmax, running] = snapshot.split(':');
+    return { xmax, running };
+  }
+
   async function applyChanges() {
     waiting = null;
-    const feed = await readChanges(db, snapshot);
+    const feed = await readChanges(db, position());
     const now = clock.now();
     for (const { number, member } of feed.changes) {
       if (member) index.put(member, now);
@@ -50,5 +55,5 @@ export async function followMembers({ db, clock }) {
     return waiting;
   }
 
-  return { index, refresh };
+  return { index, position, refresh };
 }
