@@ -25,8 +25,7 @@ export class NumberSet {
     return this;
   }
 
-  /** 1 for a number in the set, else 0. */
-  bitFor(number) {
-    return (this.bits[number >> 5] >>> number) & 1;
+  has(number) {
+    return (this.bits[number >> 5] & (1 << number)) !== 0;
   }
 }

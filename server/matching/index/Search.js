@@ -18,6 +18,8 @@ const TILE_BITS = 5;
 const TILE_MASK = (1 << TILE_BITS) - 1;
 const NO_POINT = 0x7fffffff;
 
+const siftedNumbers = new Int32Array(SIFT_ROWS);
+
 const pointOf = ({ latSteps, lngSteps }) => ({
   lat: latSteps / GRID_STEPS_PER_DEGREE,
   lng: lngSteps / GRID_STEPS_PER_DEGREE,
@@ -121,19 +123,12 @@ export class Search {
     const { sieve } = this;
     for (let start = 0; start < bucket.size; start += SIFT_ROWS) {
       const passed = sieve.sift(bucket, start, leaders.bar - headStart);
-      const kept = this.#dropSkipped(bucket, sieve.rows, passed);
-      for (let nth = 0; nth < kept; nth++) this.#consider(bucket, sieve.rows[nth], leaders);
+      // In a loop of their own, with no branch, many records are fetched from memory at once.
+      for (let nth = 0; nth < passed; nth++) siftedNumbers[nth] = bucket.numberAt(sieve.rows[nth]);
+      for (let nth = 0; nth < passed; nth++) {
+        if (!this.skipped.has(siftedNumbers[nth])) this.#consider(bucket, sieve.rows[nth], leaders);
+      }
     }
-  }
-
-  /** With no branch in the loop, the processor fetches many records from memory at once. */
-  #dropSkipped(bucket, rows, count) {
-    let kept = 0;
-    for (let nth = 0; nth < count; nth++) {
-      rows[kept] = rows[nth];
-      kept += 1 - this.skipped.bitFor(bucket.numberAt(rows[nth]));
-    }
-    return kept;
   }
 
   #consider(bucket, row, leaders) {
@@ -164,7 +159,7 @@ export class Search {
   }
 
   #isOpen(bucket, row) {
-    if (this.skipped.bitFor(bucket.numberAt(row))) return false;
+    if (this.skipped.has(bucket.numberAt(row))) return false;
     return (this.#timerOf(bucket, row)?.unavailableUntil ?? 0) <= this.now;
   }
 
