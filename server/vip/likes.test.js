@@ -1,9 +1,10 @@
-import { PAGE_SIZE } from '@adult-dating-chat/rules/limits';
+import { PAGE_SIZE, SUSPENSION_LENGTH } from '@adult-dating-chat/rules/limits';
 import { DAY } from '@adult-dating-chat/rules/time';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 
+import { scenesOn } from '../safety/testing/scenes.js';
 import { must } from '../testing/apiClient.js';
 import { startTestServer } from '../testing/testServer.js';
 
@@ -63,6 +64,32 @@ test('the answered and the unavailable leave the list', async () => {
   must(await leaving.delete('/me'));
   const { count, cards } = await likesOf(ana);
   assert.deepEqual([count, idsOf(cards)], [1, [waiting.id]]);
+});
+
+test('banned, suspended and deleting admirers leave, and the suspended one returns by the clock', async () => {
+  const { sanction } = scenesOn(server);
+  const [vip, free] = [await server.join({ vip: true }), await server.join()];
+  const admirers = await admire(vip, 4);
+  for (const admirer of admirers) must(await admirer.swipe(free));
+  async function assertLikedBy(...expected) {
+    const { count, cards } = await likesOf(vip);
+    assert.deepEqual(idsOf(cards).sort(), idsOf(expected).sort());
+    assert.deepEqual([count, (await likesOf(free)).count], [expected.length, expected.length]);
+  }
+
+  const [staying, banned, suspended, leaving] = admirers;
+  await assertLikedBy(...admirers);
+  await sanction(banned, 'ban');
+  await assertLikedBy(staying, suspended, leaving);
+  await sanction(suspended, 'suspend');
+  await assertLikedBy(staying, leaving);
+  must(await leaving.delete('/me'));
+  await assertLikedBy(staying);
+
+  server.clock.advance(SUSPENSION_LENGTH - DAY);
+  await assertLikedBy(staying);
+  server.clock.advance(DAY);
+  await assertLikedBy(staying, suspended);
 });
 
 test('once VIP has run out, only the count is given', async () => {
