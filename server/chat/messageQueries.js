@@ -1,52 +1,42 @@
 import { MESSAGE_PAGE_SIZE } from '@adult-dating-chat/rules/limits';
-import { DAY } from '@adult-dating-chat/rules/time';
 import { sql } from 'kysely';
 
 import { allRows, firstRow } from '../platform/database/rows.js';
 
-// A session unused for longer is left to `authenticate`, which renews or refuses it.
-const SESSION_TRUSTED_FOR = DAY;
+/** The other member of an active match, with their standing. */
+export const findPartner = (db, memberId, matchId) =>
+  firstRow(
+    db,
+    sql`select m.id, verification, deleting, banned, suspended_until
+      from match_sides s join members m on m.id = s.other_id
+      where s.id = ${matchId} and s.user_id = ${memberId} and state = 'active'`
+  );
 
 /**
- * Checks the session, the match and both members, takes the next seq and stores the message, in
- * one statement: the match's row lock orders senders, and a failed insert gives its seq back.
- * Returns `{seq, otherId}`, or nothing if a check failed or the id is already stored.
+ * Takes the next seq and stores the message in one statement. The match's row lock orders it among
+ * other messages and whatever ends the match, and a failed insert gives its seq back.
+ * Returns `{seq}`, or nothing if the match has ended or the id is already stored.
  */
-export function appendMessage(
-  db,
-  { id, matchId, senderId, kind, body, photoKey, sentAt },
-  session
-) {
+export function appendMessage(db, { id, matchId, senderId, kind, body, photoKey, sentAt }) {
   return firstRow(
     db,
     sql`with advanced as (
         update matches m set last_seq = last_seq + 1, active_at = ${sentAt},
           a_unread = a_unread + (user_a <> ${senderId})::int,
           b_unread = b_unread + (user_b <> ${senderId})::int
-        where m.id = ${matchId} and state = 'active' and ${senderId} in (user_a, user_b)
-          and exists (select from sessions
-            where token_hash = ${session} and last_used_at > ${new Date(sentAt - SESSION_TRUSTED_FOR)})
-          and 2 = (select count(*) from members
-            where id in (m.user_a, m.user_b) and verification = 'approved' and not deleting
-              and not banned and (suspended_until is null or suspended_until <= ${sentAt}))
+        where m.id = ${matchId} and state = 'active'
           and not exists (select from messages where match_id = ${matchId} and id = ${id})
-        returning m.id, last_seq, case when user_a = ${senderId} then user_b else user_a end as other_id
+        returning m.id, last_seq
       ), stored as (
         insert into messages (id, match_id, seq, sender_id, kind, body, photo_key, sent_at)
         select ${id}, id, last_seq, ${senderId}, ${kind}, ${body}, ${photoKey}, ${sentAt} from advanced
       )
-      select last_seq as seq, other_id from advanced`
+      select last_seq as seq from advanced`
   );
 }
 
 export const findMessage = (db, matchId, id) =>
   firstRow(db, sql`select * from messages where match_id = ${matchId} and id = ${id}`);
-
-export const findStanding = (db, id) =>
-  firstRow(
-    db,
-    sql`select verification, deleting, banned, suspended_until from members where id = ${id}`
-  );
 
 /** Seqs have no gaps, so a page is a range of the primary key, however long the chat. */
 export const findMessagePage = (db, matchId, { after, before }) =>
