@@ -1,11 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { accountOf, decideAgainst, inspect, openCase, row, sheetButton } from './accountPage.js';
+import {
+  accountOf,
+  decideAgainst,
+  inspect,
+  openCase,
+  radio,
+  row,
+  sheetButton,
+} from './accountPage.js';
 import { openTab, returnToApp, until } from './deckPage.js';
 import { appForTests, SMALL_PHONE } from './support/app.js';
 import { photoFile } from './support/newcomer.js';
-import { button, see } from './support/page.js';
+import { button, field, see } from './support/page.js';
 import { SUSPENSION_LENGTH } from '../rules/limits.js';
 
 const app = appForTests({
@@ -61,7 +69,12 @@ test('a member is told of a removed photo and of a warning, each once and with i
   const { member, page } = await openAs('Walter');
   const desk = await openConsole({ viewport: SMALL_PHONE });
   await openCase(desk, 'Photos', 'Walter');
-  await decideAgainst(desk, 'Reject', 'Explicit content');
+  await desk.getByRole('img', { name: 'Photo under review' }).waitFor();
+  await inspect(desk, 'moderation-photo-small');
+  await button(desk, 'Reject').click();
+  await radio(desk, 'Explicit content').click();
+  await inspect(desk, 'moderation-decision-small');
+  await sheetButton(desk, 'Reject').click();
   await see(page, 'A photo was removed');
   await see(page, 'Reason: Explicit content');
   await button(page, 'I understand').click();
@@ -75,6 +88,52 @@ test('a member is told of a removed photo and of a warning, each once and with i
   await inspect(page, 'warning');
   await button(page, 'I understand').click();
   await until(async () => (await accountOf(member)).notices.length === 0);
+});
+
+test('an approved photo is taken down from the report about it, which is then decided', async () => {
+  const member = await app.server.join({ displayName: 'Tara', photoCount: 2, approvePhotos: true });
+  const page = await app.open({ member });
+  await report(member, 'explicit_content');
+  const desk = await openConsole();
+  await openCase(desk, 'Reports', 'Tara');
+  await button(desk, 'Take down: Photo 2 of 2').click();
+  await sheetButton(desk, 'Take down').click();
+  await see(desk, 'No longer on the profile');
+  await inspect(desk, 'moderation-take-down');
+
+  await see(page, 'A photo was removed');
+  const { photos } = await accountOf(member);
+  assert.deepEqual(
+    photos.map(({ moderation }) => moderation),
+    ['ok', 'removed']
+  );
+  await decideAgainst(desk, 'Warn');
+  await see(desk, 'Member warned.');
+});
+
+test('a ban is found by its address and lifted, and the member is back', async () => {
+  const { member, page } = await openAs('Lena');
+  await report(member, 'scam');
+  const desk = await openConsole({ viewport: SMALL_PHONE });
+  await openCase(desk, 'Reports', 'Lena');
+  await decideAgainst(desk, 'Ban');
+  await see(page, 'Your account is banned');
+
+  await button(desk, 'Suspensions and bans').click();
+  await row(desk, 'Lift: Lena').waitFor();
+  await inspect(desk, 'moderation-sanctions-small');
+  await field(desk, 'E-mail or phone number').fill('nobody@example.com');
+  await button(desk, 'Search').click();
+  await see(desk, 'That address is not suspended or banned');
+  await field(desk, 'E-mail or phone number').fill(member.email);
+  await button(desk, 'Search').click();
+  await row(desk, 'Lift: Lena').click();
+  await inspect(desk, 'moderation-lift-small');
+  await sheetButton(desk, 'Lift').click();
+  await see(desk, 'That address is not suspended or banned');
+
+  await returnToApp(page);
+  await page.getByRole('tablist').waitFor();
 });
 
 test('a suspended member sees why at once, and is let back in after seven days', async () => {

@@ -18,3 +18,13 @@ export const fetchQueue = (queue, cursor) => pageAt(`/moderation/${queue}`, curs
 
 export const postDecision = (queue, id, verdict) =>
   http.post(`/moderation/${queue}/${id}`, verdict);
+
+export const postTakeDown = (reportId, photo) =>
+  http.post(`/moderation/reports/${reportId}/take-down`, photo);
+
+export const fetchSanctions = (cursor) => pageAt('/moderation/sanctions', cursor);
+
+export const searchSanctions = async (address) =>
+  (await http.post('/moderation/sanctions/search', address)).data;
+
+export const deleteSanction = (id) => http.delete(`/moderation/sanctions/${id}`);

@@ -3,6 +3,7 @@ import matching from './0002-matching.js';
 import safety from './0003-safety.js';
 import changeFeed from './0004-change-feed.js';
 import swipeBatches from './0005-swipe-batches.js';
+import sanctionList from './0006-sanction-list.js';
 
 /** SQL scripts by name, run in order. A released script is never edited. */
 export const MIGRATIONS = {
@@ -11,4 +12,5 @@ export const MIGRATIONS = {
   '0003-safety': safety,
   '0004-change-feed': changeFeed,
   '0005-swipe-batches': swipeBatches,
+  '0006-sanction-list': sanctionList,
 };

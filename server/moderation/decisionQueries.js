@@ -33,20 +33,18 @@ export async function closeReport(trx, id, state) {
 export const settlePhoto = (db, id, moderation) =>
   db.updateTable('photos').set({ moderation }).where('id', '=', id).execute();
 
+/** Returns `{id}`, or nothing if the photo is not on this member's profile. */
+export const removePhoto = (db, userId, storageKey) =>
+  firstRow(
+    db,
+    sql`update photos set moderation = 'removed'
+      where user_id = ${userId} and storage_key = ${storageKey} and moderation <> 'removed'
+      returning id`
+  );
+
 export const removePendingPhotos = (db, userId) =>
   sql`update photos set moderation = 'removed'
     where user_id = ${userId} and moderation = 'pending'`.execute(db);
-
-export const banAddress = (db, addressHash, reason) =>
-  sql`insert into sanctions (address_hash, banned, reason) values (${addressHash}, true, ${reason})
-    on conflict (address_hash) do update set banned = true, reason = excluded.reason`.execute(db);
-
-export const suspendAddress = (db, addressHash, reason, until) =>
-  sql`insert into sanctions (address_hash, suspended_until, reason)
-    values (${addressHash}, ${new Date(until)}, ${reason})
-    on conflict (address_hash) do update
-    set suspended_until = excluded.suspended_until, reason = excluded.reason
-    where not sanctions.banned`.execute(db);
 
 export const insertNotice = (db, notice) => db.insertInto('notices').values(notice).execute();
 

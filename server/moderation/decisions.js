@@ -4,6 +4,7 @@ import { MODERATION_DECISIONS, REPORT_REASONS } from '@adult-dating-chat/rules/v
 import { object } from 'yup';
 
 import * as queries from './decisionQueries.js';
+import { imposeSanction } from './sanctionQueries.js';
 import { withdrawMember } from './withdraw.js';
 import { findActiveSides } from '../matching/matchQueries.js';
 import { announceEnded } from '../matching/matches.js';
@@ -23,11 +24,10 @@ const NOTICES = {
   photos: { reject: 'photo_removed' },
 };
 
+export const reasonSchema = choice(REPORT_REASONS, 'reason_required').notRequired();
+
 const decisionSchema = (queue) =>
-  object({
-    decision: choice(MODERATION_DECISIONS[queue]),
-    reason: choice(REPORT_REASONS, 'reason_required').notRequired(),
-  });
+  object({ decision: choice(MODERATION_DECISIONS[queue]), reason: reasonSchema });
 
 // Each takes an item off its queue, and returns the keys of files that may now go.
 const SETTLE = {
@@ -48,7 +48,7 @@ const SETTLE = {
 };
 
 /** The waiting item, and the account now at its address, if there is one. */
-async function lockItem(trx, moderator, { queue, itemId }) {
+export async function lockItem(trx, moderator, { queue, itemId }) {
   const seen = await queries.findItem(trx, queue, itemId);
   if (!seen) throw new Refusal('not_found');
   if (seen.addressHash === moderator.addressHash) throw new Refusal('own_case');
@@ -77,10 +77,12 @@ async function carryOut(trx, ruling) {
 
   const kind = NOTICES[queue][decision];
   if (kind && userId) await queries.insertNotice(trx, { userId, kind, reason, createdAt });
-  if (decision === 'suspend') {
-    await queries.suspendAddress(trx, item.addressHash, reason, now + SUSPENSION_LENGTH);
+  if (SANCTIONS.includes(decision)) {
+    const { addressHash } = item;
+    const banned = decision === 'ban';
+    const suspendedUntil = banned ? null : new Date(now + SUSPENSION_LENGTH);
+    await imposeSanction(trx, { addressHash, banned, suspendedUntil, reason, createdAt });
   }
-  if (decision === 'ban') await queries.banAddress(trx, item.addressHash, reason);
   if (decision !== 'ban' || !userId) return { keys, ended: [] };
 
   const withdrawn = await withdrawMember(trx, userId, now);

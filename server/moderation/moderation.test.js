@@ -23,6 +23,9 @@ after(() => server.close());
 const { couple, decide, decideOn, hasFile, itemsOn, queue, sanction } = scenesOn(server);
 const second = await server.join({ email: 'second@example.com' });
 
+const takeDown = (moderator, { id }, storageKey) =>
+  moderator.post(`/moderation/reports/${id}/take-down`, { storageKey });
+
 const noticesOf = async (member) =>
   (await userOf(member)).notices.map(({ kind, reason }) => [kind, reason]);
 
@@ -38,6 +41,42 @@ test('a photo shows once approved; a rejected one never does, and its owner is t
   );
   assert.deepEqual(await noticesOf(ana), [['photo_removed', 'explicit_content']]);
   assert.deepEqual(await itemsOn('photos', ana), []);
+});
+
+test('an approved photo is taken down from a report, once, and the report stays open', async () => {
+  const [ana, bo] = [
+    await server.join({ photoCount: 2, approvePhotos: true }),
+    await server.join(),
+  ];
+  const [kept, explicit] = ana.profile.photos;
+  await report(bo, ana, { reason: 'explicit_content' });
+  const [item] = await itemsOn('reports', ana);
+  const moderator = await server.moderator();
+  const told = heard(await ana.connect(), 'me:changed');
+  const outcomes = await Promise.all(
+    [moderator, second].map((each) => codeOf(takeDown(each, item, explicit)))
+  );
+  assert.deepEqual(outcomes.sort(), ['not_found', undefined]);
+  await told;
+
+  must(await ana.put('/me/profile', ana.profile));
+  const { cards } = must(await bo.get('/discover?limit=50'));
+  assert.deepEqual(cards.find(({ id }) => id === ana.id).photos, [kept]);
+  assert.deepEqual(
+    [await canRead(bo, explicit), await canRead(moderator, explicit)],
+    [false, true]
+  );
+  assert.deepEqual(await noticesOf(ana), [['photo_removed', 'explicit_content']]);
+  const actions = await server.db
+    .selectFrom('moderationActions')
+    .select(['subjectId', 'reason'])
+    .where('decision', '=', 'take_down')
+    .execute();
+  assert.deepEqual(actions, [{ subjectId: ana.id, reason: 'explicit_content' }]);
+
+  assert.equal(await codeOf(takeDown(moderator, item, bo.profile.photos[0])), 'not_found');
+  must(await decide('reports', item, 'warn'));
+  assert.equal(await codeOf(takeDown(moderator, item, kept)), 'already_decided');
 });
 
 test('a warning reaches the member with the reason, and a dismissal leaves no sign', async () => {
@@ -129,6 +168,8 @@ test('a moderator neither sees nor decides their own case', async () => {
       'own_case'
     );
   }
+  const [against] = await itemsOn('reports', second);
+  assert.equal(await codeOf(takeDown(second, against, second.profile.photos[0])), 'own_case');
 });
 
 test('a decision must suit its queue and name a real item', async () => {

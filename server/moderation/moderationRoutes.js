@@ -1,5 +1,7 @@
 import { decide } from './decisions.js';
 import { listQueue, QUEUES } from './queues.js';
+import { liftSanction, listSanctions, searchSanctions } from './sanctions.js';
+import { takeDownPhoto } from './takeDown.js';
 import { noContent } from '../platform/httpServer.js';
 import { parseId } from '../platform/parse.js';
 import { Refusal } from '../platform/refusal.js';
@@ -22,5 +24,26 @@ export async function moderationRoutes(app, services) {
     noContent(({ member, params, body }) =>
       decide(services, member, { queue: queueIn(params), itemId: parseId(params.id) }, body)
     )
+  );
+
+  app.post(
+    '/moderation/reports/:id/take-down',
+    { config },
+    noContent(({ member, params, body }) =>
+      takeDownPhoto(services, member, parseId(params.id), body)
+    )
+  );
+
+  app.get('/moderation/sanctions', { config }, ({ query }) => listSanctions(services, query));
+
+  // A POST, so that the address stays out of a proxy's log.
+  app.post('/moderation/sanctions/search', { config }, ({ body }) =>
+    searchSanctions(services, body)
+  );
+
+  app.delete(
+    '/moderation/sanctions/:id',
+    { config },
+    noContent(({ member, params }) => liftSanction(services, member, parseId(params.id)))
   );
 }

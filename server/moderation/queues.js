@@ -2,7 +2,7 @@ import { findPhotoPage, findReportPage, findVerificationPage } from './queueQuer
 import { FIRST_ID, oldestFirstCursor, readCursor, toPage } from '../platform/paging.js';
 import { profilesUnderReview } from '../safety/subjects.js';
 
-const byAge = ({ createdAt, id }) => [createdAt, id];
+export const byAge = ({ createdAt, id }) => [createdAt, id];
 
 function urgentFirstCursor(query) {
   const [priority, at, id] = readCursor(query, [0, 0, FIRST_ID]);
@@ -40,17 +40,21 @@ export const QUEUES = {
   },
 };
 
-export async function listQueue({ db, clock }, moderator, queue, query) {
-  const { findPage, cursorIn, keyOf, details } = QUEUES[queue];
-  const { rows, next } = toPage(await findPage(db, moderator, cursorIn(query)), keyOf);
+/** What every item says, with the `details` of its kind. */
+export async function presentItems({ db, clock }, rows, details) {
   const userIds = rows.flatMap(({ userId }) => userId ?? []);
   const profiles = await profilesUnderReview(db, userIds, clock.now());
-  const items = rows.map((row) => ({
+  return rows.map((row) => ({
     id: row.id,
     userId: row.userId,
     createdAt: row.createdAt,
     member: profiles.get(row.userId) ?? null,
     ...details(row),
   }));
-  return { items, next };
+}
+
+export async function listQueue(services, moderator, queue, query) {
+  const { findPage, cursorIn, keyOf, details } = QUEUES[queue];
+  const { rows, next } = toPage(await findPage(services.db, moderator, cursorIn(query)), keyOf);
+  return { items: await presentItems(services, rows, details), next };
 }

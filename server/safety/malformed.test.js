@@ -45,6 +45,7 @@ const CONTENT_TYPES = [
 const OTHER_FIELDS = {
   'POST /auth/start': [{ email: '' }],
   'POST /auth/verify': [{ email: 'someone@example.com', code: '123456' }],
+  'POST /moderation/sanctions/search': [{ email: '' }],
   'PUT /me/location': [{ cityId: '' }],
 };
 

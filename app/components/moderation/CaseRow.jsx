@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,11 +11,12 @@ import Photo from '../common/Photo';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 
-export default function CaseRow({ item, onPress }) {
+function CaseRow({ queue, item }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { member, selfieKey, storageKey, createdAt, reason } = item;
   return (
-    <Touchable onPress={onPress} style={panelRow}>
+    <Touchable onPress={() => navigation.navigate('Case', { queue, item })} style={panelRow}>
       <View aria-hidden>
         <Photo
           storageKey={selfieKey ?? storageKey ?? member?.photos[0]}
@@ -34,6 +37,8 @@ export default function CaseRow({ item, onPress }) {
     </Touchable>
   );
 }
+
+export default memo(CaseRow);
 
 const styles = StyleSheet.create({
   photo: { width: 69, height: 69, borderRadius: radius.control },

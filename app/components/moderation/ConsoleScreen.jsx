@@ -1,3 +1,4 @@
+import { MODERATION_DECISIONS } from '@adult-dating-chat/rules/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,13 +9,14 @@ import { useQueue } from '../../caching/moderation';
 import { useSession } from '../../stores/session';
 import { sizes, space } from '../../utils/theme';
 import BackHeader from '../common/BackHeader';
+import Button from '../common/Button';
 import IconButton from '../common/IconButton';
 import PagedList from '../common/PagedList';
 import Screen from '../common/Screen';
 import Segmented from '../common/Segmented';
 import Text from '../common/Text';
 
-const QUEUES = ['reports', 'verifications', 'photos'];
+const QUEUES = Object.keys(MODERATION_DECISIONS);
 
 export default function ConsoleScreen({ navigation }) {
   const { t } = useTranslation();
@@ -37,8 +39,16 @@ export default function ConsoleScreen({ navigation }) {
     </View>
   );
 
+  const footer = (
+    <Button
+      variant="plain"
+      label={t('moderation.sanctions.title')}
+      onPress={() => navigation.navigate('SanctionList')}
+    />
+  );
+
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <View style={styles.queues}>
         <Segmented
           label={t('moderation.queue')}
@@ -55,9 +65,7 @@ export default function ConsoleScreen({ navigation }) {
           title: t('moderation.emptyTitle'),
           message: t('moderation.emptyMessage'),
         }}
-        renderItem={({ item }) => (
-          <CaseRow item={item} onPress={() => navigation.navigate('Case', { queue, item })} />
-        )}
+        renderItem={({ item }) => <CaseRow queue={queue} item={item} />}
       />
     </Screen>
   );

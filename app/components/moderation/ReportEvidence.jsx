@@ -9,9 +9,16 @@ import Photo from '../common/Photo';
 import Section from '../common/Section';
 import Text from '../common/Text';
 
-export default function ReportEvidence({ report: { reason, note, evidence, member } }) {
+const shownOf = ({ displayName, bio, photos }) => [displayName, bio, ...photos];
+
+/** Whether the member has put anything on their profile since the report. */
+const hasAdded = (then, now) => shownOf(now).some((part) => !shownOf(then).includes(part));
+
+export default function ReportEvidence({ report }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation' });
-  const messages = evidence?.messages ?? [];
+  const { reason, note, evidence, member } = report;
+  const { profile, messages } = evidence;
+  const showsNow = member && (!profile || hasAdded(profile, member));
   return (
     <>
       <ReportTags reason={reason} />
@@ -20,7 +27,10 @@ export default function ReportEvidence({ report: { reason, note, evidence, membe
           <Text>{note}</Text>
         </Section>
       )}
-      <ReviewedProfile title={t('profileThen')} profile={evidence?.profile ?? member} />
+      {(profile || !member) && (
+        <ReviewedProfile title={t('profileThen')} profile={profile} report={!showsNow && report} />
+      )}
+      {showsNow && <ReviewedProfile title={t('profileSince')} profile={member} report={report} />}
       <Section title={t('messages')}>
         {messages.length === 0 && <Text color="muted">{t('noMessages')}</Text>}
         {messages.map(({ fromReported, kind, body, photoKey, sentAt }, position) => (

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import TakeDown from './TakeDown';
 import { radius, space } from '../../utils/theme';
 import Photo from '../common/Photo';
 import Section from '../common/Section';
 import Tag from '../common/Tag';
 import Text from '../common/Text';
 
-/** A `profile` and its photos. `subject`, `{storageKey, label}`, is the picture to judge beside them. */
-export default function ReviewedProfile({ title, profile, subject }) {
+/**
+ * A `profile` and its photos. `subject`, `{storageKey, label}`, is the picture to judge, above them.
+ * With a `report`, each photo can be taken down.
+ */
+export default function ReviewedProfile({ title, profile, subject, report }) {
   const { t } = useTranslation();
   const keys = profile?.photos ?? [];
   const photos = keys
@@ -17,7 +21,6 @@ export default function ReviewedProfile({ title, profile, subject }) {
       label: t('profileForm.photos.position', { position: index + 1, count: keys.length }),
     }))
     .filter(({ storageKey }) => storageKey !== subject?.storageKey);
-  const pictures = subject ? [subject, ...photos] : photos;
 
   return (
     <Section title={title}>
@@ -25,15 +28,22 @@ export default function ReviewedProfile({ title, profile, subject }) {
         {profile ? t('common.nameAndAge', profile) : t('moderation.wiped')}
       </Text>
       {Boolean(profile?.bio) && <Text>{profile.bio}</Text>}
+      {subject && (
+        <>
+          <Tag aria-hidden tone="solid" label={subject.label} style={styles.tag} />
+          <Photo {...subject} fit="contain" style={styles.subject} />
+        </>
+      )}
+      {subject && photos.length > 0 && (
+        <Text variant="smallLabel" color="muted">
+          {t('moderation.toCompare')}
+        </Text>
+      )}
       <View style={styles.grid}>
-        {pictures.map((picture) => (
-          <View
-            key={picture.storageKey}
-            style={subject && photos.length === 0 ? styles.whole : styles.half}>
-            <Photo {...picture} fit="contain" style={styles.photo} />
-            {picture === subject && (
-              <Tag aria-hidden tone="solid" label={subject.label} style={styles.tag} />
-            )}
+        {photos.map((photo) => (
+          <View key={photo.storageKey} style={styles.half}>
+            <Photo {...photo} fit="contain" style={styles.photo} />
+            {report && <TakeDown report={report} photo={photo} />}
           </View>
         ))}
       </View>
@@ -49,8 +59,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: space.sm,
   },
-  half: { width: '49%' },
-  whole: { width: '100%' },
+  half: { width: '49%', gap: space.xs },
+  subject: { aspectRatio: 1, borderRadius: radius.control },
   photo: { aspectRatio: 0.75, borderRadius: radius.control },
-  tag: { position: 'absolute', top: space.sm, left: space.sm },
+  tag: { alignSelf: 'flex-start' },
 });

@@ -76,6 +76,15 @@ export function routeTable({ ana, matchId, reportId }) {
     'POST /blocks': row('onboarded', 204, { body: { userId: ana.id } }),
     'GET /blocks': row('onboarded', 200, paged),
     'DELETE /blocks/:userId': row('onboarded', 204, { params: { userId: ana.id } }),
+    'POST /moderation/reports/:id/take-down': row('moderator', 204, {
+      params: { id: reportId },
+      body: { storageKey: herPhotos[0], reason: 'other' },
+    }),
+    'GET /moderation/sanctions': row('moderator', 200, paged),
+    'POST /moderation/sanctions/search': row('moderator', 200, {
+      body: { phone: '912 345 678', region: 'PT' },
+    }),
+    'DELETE /moderation/sanctions/:id': row('moderator', 404, { params: { id: randomUUID() } }),
     'GET /moderation/:queue': row('moderator', 200, { params: { queue: 'reports' }, ...paged }),
     'POST /moderation/:queue/:id': row('moderator', 204, {
       params: { queue: 'reports', id: reportId },
