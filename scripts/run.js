@@ -18,5 +18,5 @@ export function run(command, args, { cwd = ROOT, env = {} } = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-export const runExpo = (args) =>
-  run(process.execPath, [EXPO_CLI, ...args], { cwd: APP, env: EXPO_ENV });
+export const runExpo = (args, env) =>
+  run(process.execPath, [EXPO_CLI, ...args], { cwd: APP, env: { ...EXPO_ENV, ...env } });

@@ -1,5 +1,13 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
@@ -36,14 +44,33 @@ function precompress(file) {
   writeFileSync(`${file}.gz`, gzipSync(content));
 }
 
+/** Metro caches the app's settings and never sees them change, so each DSN has a cache of its own. */
+function cacheFor(sentryDsn) {
+  if (!sentryDsn) return {};
+  const folder = path.join(
+    APP,
+    '.expo/cache',
+    createHash('sha256').update(sentryDsn).digest('hex')
+  );
+  mkdirSync(folder, { recursive: true });
+  return { TMPDIR: folder, TEMP: folder };
+}
+
+/** Builds the web app into `folder`, which Expo requires to be inside `app/`. */
+export function exportWeb(folder, sentryDsn) {
+  const env = { SENTRY_DSN: sentryDsn, ...cacheFor(sentryDsn) };
+  runExpo(['export', '--platform', 'web', '--output-dir', folder], env);
+  filesUnder(folder)
+    .filter((file) => COMPRESSIBLE.test(file))
+    .forEach(precompress);
+}
+
 export function buildWebIfStale() {
   const digest = sourceDigest();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
-  runExpo(['export', '--platform', 'web', '--output-dir', '.expo/web-export']);
+  const draft = path.join(APP, '.expo/web-export');
+  exportWeb(draft, process.env.SENTRY_DSN);
   rmSync(WEB, { recursive: true, force: true });
-  renameSync(path.join(APP, '.expo/web-export'), WEB);
-  filesUnder(WEB)
-    .filter((file) => COMPRESSIBLE.test(file))
-    .forEach(precompress);
+  renameSync(draft, WEB);
   writeFileSync(STAMP, digest);
 }

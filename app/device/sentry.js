@@ -40,3 +40,6 @@ export function startSentry(options) {
     ...options,
   });
 }
+
+export const reportCrash = (error) =>
+  Sentry.captureException(error, { mechanism: { type: 'onerror', handled: false } });
