@@ -1,5 +1,6 @@
 import { MAX_UPLOAD_BYTES } from '@adult-dating-chat/rules/limits';
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
 
@@ -30,6 +31,19 @@ test('a sideways phone photo is turned upright, shrunk and stripped of its posit
   const { format, width, height, exif } = await stored.metadata();
   assert.deepEqual([format, width, height, exif], ['jpeg', 720, 1080, undefined]);
   assert.deepEqual(await firstPixel(stored), [1, 0, 0]);
+});
+
+test('a sideways HEIC comes back upright, as a JPEG without its position', async () => {
+  // heif-enc's copy of a small JPEG like the one above, with an `irot` box added, as phones write.
+  const photo = await readFile(new URL('../testing/fixtures/sideways.heic', import.meta.url));
+  const original = await sharp(photo).metadata();
+  assert.deepEqual([original.compression, Boolean(original.exif)], ['hevc', true]);
+
+  const stored = await asStored(photo);
+  const { format, width, height, exif, xmp } = await stored.metadata();
+  assert.deepEqual([format, width, height, exif, xmp], ['jpeg', 64, 96, undefined, undefined]);
+  assert.deepEqual(await firstPixel(stored), [1, 0, 0]);
+  assert.equal(await refusalOf(photo.subarray(0, photo.indexOf('mdat') + 10)), 'not_an_image');
 });
 
 test('transparent PNG and WebP come back on white', async () => {
