@@ -19,7 +19,16 @@ export async function storeImage({ db, files, clock }, ownerId, image) {
   const storageKey = randomUUID();
   const discardAfter = new Date(clock.now() + UNATTACHED_LIFETIME);
   await insertMedia(db, { storageKey, ownerId, discardAfter });
-  await files.put(storageKey, image);
+  try {
+    await files.put(storageKey, image);
+  } catch (error) {
+    // Part of a file would hold on to the last of a full disk. If this fails too, the job follows.
+    await files
+      .remove(storageKey)
+      .then(() => deleteMedia(db, [storageKey]))
+      .catch(() => {});
+    throw error;
+  }
   return storageKey;
 }
 

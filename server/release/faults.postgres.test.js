@@ -5,45 +5,46 @@ import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import http from 'node:http';
 import { syncBuiltinESMExports } from 'node:module';
-import { after, before, test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
+import { afterEach, beforeEach, test } from 'node:test';
 
 import { clientFor, must } from '../testing/apiClient.js';
-import { startPostgres } from '../testing/postgresCluster.js';
-import { startServerProcess } from '../testing/serverProcess.js';
-import { startTestServer } from '../testing/testServer.js';
+import { eventually, startDeployment } from '../testing/deployment.js';
 
 const CROWD = 16;
-const MOST_TRIES = 1200;
 
-let cluster;
-before(async () => (cluster = await startPostgres()));
-after(() => cluster.stop());
+let deployment;
+beforeEach(async () => (deployment = await startDeployment()));
+afterEach(() => deployment.close());
 
-test('a PostgreSQL crash under load gives 503s, then recovers with every acknowledged swipe', async (t) => {
-  const server = await startServerProcess({ DATABASE_URL: cluster.url });
-  t.after(server.stop);
+async function storedFiles() {
+  const entries = await fs.readdir(`${deployment.dataDir}/media`, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}
+
+test('a PostgreSQL crash under load gives 503s, then recovers with every acknowledged swipe', async () => {
+  const server = await deployment.addProcess();
   const crowd = await Promise.all(Array.from({ length: CROWD }, () => server.join()));
   const refusals = new Set();
   let saved = 0;
   let crash;
 
-  async function passUntilSaved(member, other) {
+  function passUntilSaved(member, other) {
     const id = randomUUID();
-    for (let tries = 0; tries < MOST_TRIES; tries++) {
+    return eventually(async () => {
       const { status, body } = await member.swipe(other, 'pass', id);
-      if (status === 200) return;
-      refusals.add(`${status} ${body.error.code}`);
-      await setTimeout(50);
-    }
-    assert.fail('The server did not recover.');
+      if (status !== 200) refusals.add(`${status} ${body.error.code}`);
+      return status === 200;
+    });
   }
 
   await Promise.all(
     crowd.map(async (member) => {
       for (const other of crowd.filter(({ id }) => id !== member.id)) {
         await passUntilSaved(member, other);
-        if (++saved === CROWD * 2) crash = cluster.restart('immediate');
+        if (++saved === CROWD * 2) crash = deployment.cluster.restart('immediate');
       }
     })
   );
@@ -56,7 +57,7 @@ test('a PostgreSQL crash under load gives 503s, then recovers with every acknowl
 });
 
 test('shutting down finishes a request under way, lets sockets reconnect, and exits cleanly', async () => {
-  const server = await startServerProcess({ DATABASE_URL: cluster.url });
+  const server = await deployment.addProcess();
   const member = await server.join();
   const dropped = once(await member.connect(), 'disconnect');
   const request = http.request(`${server.url}/me/paused`, {
@@ -77,26 +78,29 @@ test('shutting down finishes a request under way, lets sockets reconnect, and ex
   assert.equal(await exited, 0);
 });
 
-test('an upload to a full disk is refused with its cause, and works once there is room', async (t) => {
-  const server = await startTestServer({ env: { DATABASE_URL: cluster.url, LOG_LEVEL: 'silent' } });
-  t.after(server.close);
+test('an upload to a full disk is refused with its cause, leaves nothing, and works once there is room', async (t) => {
+  const server = await deployment.addServer({ env: { LOG_LEVEL: 'silent' } });
   const member = await server.signIn();
   const noSpace = Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
-  const full = t.mock.method(fs, 'writeFile', () => Promise.reject(noSpace));
+  const { writeFile } = fs;
+  const full = t.mock.method(fs, 'writeFile', async (file, content) => {
+    await writeFile(file, content.subarray(0, 100));
+    throw noSpace;
+  });
   syncBuiltinESMExports();
   const { status, body } = await member.upload();
   full.mock.restore();
   syncBuiltinESMExports();
 
   assert.deepEqual([status, body.error.code], [503, 'storage_full']);
+  assert.deepEqual(await storedFiles(), []);
+  assert.deepEqual(await server.db.selectFrom('media').selectAll().execute(), []);
   assert.equal((await member.upload()).status, 200);
 });
 
-test('two servers running the jobs at once remove what is due and nothing else', async (t) => {
-  const one = await startTestServer({ env: { DATABASE_URL: cluster.url } });
-  const env = { DATABASE_URL: cluster.url, DATA_DIR: one.dataDir };
-  const other = await startTestServer({ env, clock: one.clock });
-  t.after(() => other.close().then(one.close));
+test('two servers running the jobs at once remove what is due and nothing else', async () => {
+  const one = await deployment.addServer();
+  const other = await deployment.addServer({ clock: one.clock });
   const stayer = await one.join();
   const due = [];
   while (due.length < 20) {
@@ -113,11 +117,7 @@ test('two servers running the jobs at once remove what is due and nothing else',
     await one.db.selectFrom('users').select('id').where('id', 'in', due).execute(),
     []
   );
-  const entries = await fs.readdir(`${one.dataDir}/media`, {
-    recursive: true,
-    withFileTypes: true,
-  });
-  const files = entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+  const files = await storedFiles();
   assert.deepEqual(files, stayer.profile.photos);
   assert.equal((await clientFor(other.url, stayer.token).get(`/media/${files[0]}`)).status, 200);
 });

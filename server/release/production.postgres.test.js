@@ -2,24 +2,23 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import http from 'node:http';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { json, text } from 'node:stream/consumers';
 import { after, before, test } from 'node:test';
-import pg from 'pg';
 import { SMTPServer } from 'smtp-server';
 
 import { clientFor, must } from '../testing/apiClient.js';
+import { startDeployment } from '../testing/deployment.js';
 import { freePort } from '../testing/freePort.js';
 import { startServerProcess } from '../testing/serverProcess.js';
-import { createTestDatabase } from '../testing/testDatabase.js';
 
 // The certificate is made below, and fetch has no option for trusting one.
 process.env.NODE_TLS_REJECT_UNAUTHORIZED = '0';
 
-const folder = mkdtempSync(path.join(tmpdir(), 'dating-production-'));
+const deployment = await startDeployment();
+const folder = deployment.dataDir;
 const [cert, key] = ['cert.pem', 'key.pem'].map((name) => path.join(folder, name));
 const codes = new Map();
 
@@ -38,9 +37,9 @@ const gateway = http.createServer(async (request, response) => {
   response.end();
 });
 
-let database, env, first, second;
+let env, first, second;
 const start = (changes) =>
-  startServerProcess({ ...env, ...changes }, { codeFor: (address) => codes.get(address) });
+  deployment.addProcess({ ...env, ...changes }, { codeFor: (address) => codes.get(address) });
 
 before(async () => {
   const request = 'req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=localhost'.split(' ');
@@ -48,12 +47,9 @@ before(async () => {
   execFileSync('openssl', [...request, ...names, '-keyout', key, '-out', cert], { stdio: 'pipe' });
   await once(mail.listen(0, '127.0.0.1'), 'listening');
   await once(gateway.listen(0, '127.0.0.1'), 'listening');
-  database = await createTestDatabase(process.env.TEST_POSTGRES_URL);
   env = {
     NODE_ENV: 'production',
     LOG_LEVEL: 'info',
-    DATA_DIR: folder,
-    DATABASE_URL: database.url,
     SECRET: randomUUID(),
     MODERATORS: 'moderator@example.com',
     SMTP_URL: `smtp://127.0.0.1:${mail.server.address().port}`,
@@ -66,11 +62,9 @@ before(async () => {
 });
 
 after(async () => {
-  await Promise.all([first?.stop(), second?.stop()]);
+  await deployment.close();
   mail.close();
   gateway.close();
-  await database.drop();
-  rmSync(folder, { recursive: true });
 });
 
 const next = (socket, event) => new Promise((resolve) => socket.once(event, resolve));
@@ -123,10 +117,9 @@ test('the simulated store is off', async () => {
   assert.equal(body.error.code, 'store_off');
 });
 
-test('behind a proxy it refuses forwarded plain HTTP, and says when the mail server is down', async (t) => {
+test('behind a proxy it refuses forwarded plain HTTP, and says when the mail server is down', async () => {
   const SMTP_URL = `smtp://127.0.0.1:${await freePort()}`;
-  const { visitor, stop } = await start({ TLS_CERT: '', TLS_KEY: '', TRUST_PROXY: 'on', SMTP_URL });
-  t.after(stop);
+  const { visitor } = await start({ TLS_CERT: '', TLS_KEY: '', TRUST_PROXY: 'on', SMTP_URL });
   const over = (protocol) => visitor.get('/health', undefined, { 'x-forwarded-proto': protocol });
   assert.equal((await over('https')).status, 200);
   assert.equal((await over('http')).body.error.code, 'tls_required');
@@ -143,9 +136,6 @@ test('it refuses to start, naming everything that is missing', () =>
 
 test('it refuses a database that holds sample members', async () => {
   const { id } = await first.join();
-  const client = new pg.Client(database.url);
-  await client.connect();
-  await client.query('update users set is_sample = true where id = $1', [id]);
-  await client.end();
+  await deployment.db.updateTable('users').set({ isSample: true }).where('id', '=', id).execute();
   await assert.rejects(start(), /holds sample members/);
 });
