@@ -13,24 +13,10 @@ const LOOK_AGAIN_AFTER = 30 * SECOND;
 
 // A change in any of these empties the deck. A new position only ranks it again, so that walking
 // down the street does not take away the card on show.
-const criteriaOf = ({
-  preferences,
-  gender,
-  seekGenders,
-  intention,
-  interests,
-  lifestyle,
-  location,
-}) =>
-  JSON.stringify([
-    preferences,
-    gender,
-    seekGenders,
-    intention,
-    interests,
-    lifestyle,
-    location?.cityId,
-  ]);
+const CRITERIA = ['preferences', 'gender', 'seekGenders', 'intention', 'interests', 'lifestyle'];
+
+const criteriaOf = (user) =>
+  JSON.stringify([...CRITERIA.map((name) => user[name]), user.location?.cityId]);
 
 async function rankAgain({ signal }) {
   if (!canFetch(useDeckStore.getState())) return null;

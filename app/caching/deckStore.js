@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { EMPTY_DECK } from './deckState';
+import { storage } from '../device/storage';
 import { onMemberCleared } from '../stores/session';
 
 // Cards and queue are one record, written on every change and not on a timer, so that no kill can
@@ -10,7 +10,7 @@ import { onMemberCleared } from '../stores/session';
 export const useDeckStore = create(
   persist(() => ({ ...EMPTY_DECK, restored: false }), {
     name: 'deck',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => storage),
     partialize: ({ criteria, cards, queue, refused, lastPass, allowance, limitNotice }) => ({
       criteria,
       cards,

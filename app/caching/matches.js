@@ -38,7 +38,7 @@ export const useMatch = (id) =>
 
 export const refreshMatch = (id) => queryClient.invalidateQueries({ queryKey: ['match', id] });
 
-export const refreshMatches = () => queryClient.invalidateQueries({ queryKey: MATCHES_KEY });
+const refreshMatches = () => queryClient.invalidateQueries({ queryKey: MATCHES_KEY });
 
 /** For events that come in bursts, where each refresh would cancel the one before. */
 export const refreshMatchesInTurn = coalesce(refreshMatches);

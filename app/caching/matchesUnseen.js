@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { fetchUnseenMatches, postMatchSeen } from '../api/matches';
+import { storage } from '../device/storage';
 import { onMemberCleared } from '../stores/session';
 
 const REMEMBERED = 200;
@@ -14,7 +14,7 @@ const NO_NEWS = { waiting: [], showing: false, shownIds: [] };
 export const useMatchNews = create(
   persist(() => NO_NEWS, {
     name: 'shown-matches',
-    storage: createJSONStorage(() => AsyncStorage),
+    storage: createJSONStorage(() => storage),
     partialize: ({ shownIds }) => ({ shownIds }),
   })
 );

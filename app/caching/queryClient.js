@@ -1,10 +1,10 @@
 import { DAY } from '@adult-dating-chat/rules/time';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { watchConnectivity } from '../device/connectivity';
+import { storage } from '../device/storage';
 import { useConnection } from '../stores/connection';
 import { onMemberCleared } from '../stores/session';
 
@@ -24,7 +24,7 @@ export const queryClient = new QueryClient({
 
 /** Queries, and mutations still waiting to be saved, opt in with `meta: { persist: true }`. */
 export const persistOptions = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'cache', throttleTime: 50 }),
+  persister: createAsyncStoragePersister({ storage, key: 'cache', throttleTime: 50 }),
   maxAge: 30 * DAY,
   dehydrateOptions: {
     // A failed refresh keeps its last data, which is what an offline start needs.

@@ -4,7 +4,8 @@ import { useState } from 'react';
 
 import MemberTabs from './MemberTabs';
 import { memberScreens, memberWatchers } from './features';
-import { underageScreens, visitorScreens } from '../components/auth/routes';
+import { elsewhereScreens, underageScreens, visitorScreens } from '../components/auth/routes';
+import BlurrablePage from '../components/common/BlurrablePage';
 import { screens as moderatorScreens } from '../components/moderation/routes';
 import { newcomerScreens } from '../components/onboarding/routes';
 import { sanctionedScreens } from '../components/settings/routes';
@@ -16,6 +17,7 @@ const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
 const SCREENS = {
+  elsewhere: elsewhereScreens,
   underage: underageScreens,
   visitor: visitorScreens,
   sanctioned: sanctionedScreens,
@@ -24,7 +26,8 @@ const SCREENS = {
   member: [{ name: 'Tabs', component: MemberTabs }, ...memberScreens],
 };
 
-function stageOf({ underage, user }) {
+function stageOf({ elsewhere, underage, user }) {
+  if (elsewhere) return 'elsewhere';
   if (underage) return 'underage';
   if (!user) return 'visitor';
   if (isSanctioned(user)) return 'sanctioned';
@@ -43,12 +46,19 @@ function useScreensOf(stage) {
   return [...screens.filter(opens), ...screens.filter((screen) => !opens(screen))];
 }
 
+const layOutScreen = ({ options, children }) =>
+  options.presentation === 'transparentModal' ? (
+    children
+  ) : (
+    <BlurrablePage>{children}</BlurrablePage>
+  );
+
 export default function RootStack() {
   const stage = useSession(stageOf);
   const screens = useScreensOf(stage);
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={layOutScreen}>
         {screens.map((screen) => (
           <Stack.Screen key={screen.name} navigationKey={stage} {...screen} />
         ))}

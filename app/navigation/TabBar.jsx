@@ -39,12 +39,12 @@ function Tab({ icon, labelKey, useBadge = useNoBadge, active, onPress }) {
       onPress={onPress}
       style={styles.tab}>
       <Icon name={active ? icon : `${icon}-outline`} size={28} color={ink} />
-      <Text variant="caption" color={ink} maxFontSizeMultiplier={1.3} numberOfLines={1}>
+      <Text variant="caption" color={ink} growth="tight" numberOfLines={1}>
         {label}
       </Text>
       {count > 0 && (
         <View style={styles.badge}>
-          <Text variant="caption" color="onAccent" allowFontScaling={false} centered>
+          <Text variant="caption" color="onAccent" growth="none" centered>
             {count > BADGE_LIMIT ? `${BADGE_LIMIT}+` : count}
           </Text>
         </View>

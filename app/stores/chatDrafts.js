@@ -1,12 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { onMemberCleared } from './session';
+import { storage } from '../device/storage';
 
 /** Text typed and not yet sent, by match id. */
 export const useChatDrafts = create(
-  persist(() => ({}), { name: 'chat-drafts', storage: createJSONStorage(() => AsyncStorage) })
+  persist(() => ({}), { name: 'chat-drafts', storage: createJSONStorage(() => storage) })
 );
 
 export const setDraft = (matchId, text) =>

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { onMemberCleared } from './session';
+import { storage } from '../device/storage';
 
 const BLANK = {
   step: 0,
@@ -21,7 +21,7 @@ const BLANK = {
 };
 
 export const useOnboardingDraft = create(
-  persist(() => BLANK, { name: 'onboarding', storage: createJSONStorage(() => AsyncStorage) })
+  persist(() => BLANK, { name: 'onboarding', storage: createJSONStorage(() => storage) })
 );
 
 export const goToStep = (step) => useOnboardingDraft.setState({ step });

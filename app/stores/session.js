@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import { forgetPhotos } from '../device/photoCache';
+import { onStorageTaken, storage } from '../device/storage';
 import { forgetToken, keepToken, readToken } from '../device/token';
 
 const USER_KEY = 'session-user';
@@ -17,15 +17,20 @@ export const useSession = create((set, get) => ({
   user: null,
   expired: false,
   underage: false,
+  /** Another browser tab has taken over. */
+  elsewhere: false,
   setUser(user) {
     // An answer can arrive after its member has left.
     if (user.id !== get().user?.id) return;
     set({ user });
-    AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+    storage.setItem(USER_KEY, JSON.stringify(user));
   },
 }));
 
 export const { setUser } = useSession.getState();
+
+// Without its token this tab sends nothing more. The saved session is the other tab's now.
+onStorageTaken(() => useSession.setState({ elsewhere: true, token: null, user: null }));
 
 export const isSanctioned = (user) => user.status === 'suspended' || user.status === 'banned';
 
@@ -40,26 +45,27 @@ export function onMemberCleared(clear) {
 
 async function clearMember() {
   await Promise.all([forgetPhotos(), ...[...clearers].map((clear) => clear())]);
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key !== UNDERAGE_KEY));
+  const keys = await storage.getAllKeys();
+  await storage.multiRemove(keys.filter((key) => key !== UNDERAGE_KEY));
 }
 
 export async function restoreSession() {
   const [token, user, underage] = await Promise.all([
     // A keychain that cannot be read means signing in again, not a splash screen for ever.
     readToken().catch(() => null),
-    AsyncStorage.getItem(USER_KEY),
-    AsyncStorage.getItem(UNDERAGE_KEY),
+    storage.getItem(USER_KEY),
+    storage.getItem(UNDERAGE_KEY),
   ]);
   // The iOS keychain survives a reinstall, so a token alone is no session.
   const session = token && user ? { token, user: JSON.parse(user) } : { token: null, user: null };
-  useSession.setState({ ...session, underage: underage !== null, restored: true });
+  if (!useSession.getState().elsewhere) useSession.setState(session);
+  useSession.setState({ underage: underage !== null, restored: true });
 }
 
 export async function startSession({ token, user }) {
-  if ((await AsyncStorage.getItem(OWNER_KEY)) !== user.id) await clearMember();
+  if ((await storage.getItem(OWNER_KEY)) !== user.id) await clearMember();
   await keepToken(token);
-  await AsyncStorage.multiSet([
+  await storage.multiSet([
     [OWNER_KEY, user.id],
     [USER_KEY, JSON.stringify(user)],
   ]);
@@ -69,7 +75,7 @@ export async function startSession({ token, user }) {
 /** The server ended the session: caches and queues wait for the same member to return. */
 export async function expireSession() {
   useSession.setState({ token: null, user: null, expired: true });
-  await Promise.all([forgetToken(), AsyncStorage.removeItem(USER_KEY)]);
+  await Promise.all([forgetToken(), storage.removeItem(USER_KEY)]);
 }
 
 /** The member left: nothing of theirs stays on the device. */
@@ -80,5 +86,5 @@ export async function endSession() {
 
 export async function flagUnderage() {
   useSession.setState({ underage: true });
-  await AsyncStorage.setItem(UNDERAGE_KEY, 'true');
+  await storage.setItem(UNDERAGE_KEY, 'true');
 }

@@ -4,8 +4,7 @@ import { create } from 'zustand';
 
 const SHOWN_FOR = 4 * SECOND;
 
-/** `hosts` are the mounted Toast components; the last is in the topmost modal. */
-export const useToast = create(() => ({ text: null, hosts: [] }));
+export const useToast = create(() => ({ text: null }));
 
 let timer;
 
@@ -14,9 +13,4 @@ export function showToast(text) {
   useToast.setState({ text });
   AccessibilityInfo.announceForAccessibility(text);
   timer = setTimeout(() => useToast.setState({ text: null }), SHOWN_FOR);
-}
-
-export function addToastHost(id) {
-  useToast.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-  return () => useToast.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
 }

@@ -53,6 +53,9 @@ export const type = {
   script: { fontFamily: fonts.script, fontSize: 24, lineHeight: 36 },
 };
 
+/** How far a text follows the large text setting. `tight` is for one in a box that cannot grow. */
+export const textGrowth = { full: 2, headline: 1.5, tight: 1.35, none: 1 };
+
 export const shadows = {
   card: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.06)' },
   floating: { boxShadow: '0 4px 14px rgba(0, 0, 0, 0.12)' },
@@ -76,5 +79,7 @@ export const panelRow = {
   alignItems: 'center',
   gap: space.md,
 };
+
+export const headerRow = { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center' };
 
 export const opacity = { pressed: 0.7, disabled: 0.4 };

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,6 +6,7 @@ import { uploadPhoto } from '../../api/media';
 import { liveSocket } from '../../api/socket';
 import { newId } from '../../device/ids';
 import { dropKeptPhoto, dropKeptPhotos, keepPhoto, keptPhotoUri } from '../../device/keptPhotos';
+import { storage } from '../../device/storage';
 import { useConnection } from '../../stores/connection';
 import { onMemberCleared, useSession } from '../../stores/session';
 
@@ -29,8 +29,8 @@ function showEntries(entries) {
 export function runOutbox() {
   const running = createOutbox({
     storage: {
-      load: async () => JSON.parse(await AsyncStorage.getItem(KEY)) ?? [],
-      save: (entries) => AsyncStorage.setItem(KEY, JSON.stringify(entries)),
+      load: async () => JSON.parse(await storage.getItem(KEY)) ?? [],
+      save: (entries) => storage.setItem(KEY, JSON.stringify(entries)),
     },
     socket: liveSocket,
     isOnline: () => useConnection.getState().online,

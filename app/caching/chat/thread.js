@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
@@ -6,6 +5,7 @@ import { createThread, EMPTY_THREAD, unbroken } from './createThread';
 import { onMessageSent, removeUnsent } from './outbox';
 import { fetchMessages } from '../../api/matches';
 import { liveSocket, onSocketEvent } from '../../api/socket';
+import { storage } from '../../device/storage';
 import { setDraft } from '../../stores/chatDrafts';
 import { refreshMatch, refreshMatchesInTurn } from '../matches';
 
@@ -18,7 +18,7 @@ const keyOf = (matchId) => `chat:${matchId}`;
 export function forgetChat(matchId) {
   setDraft(matchId, '');
   removeUnsent((entry) => entry.matchId === matchId);
-  return AsyncStorage.removeItem(keyOf(matchId));
+  return storage.removeItem(keyOf(matchId));
 }
 
 /** A chat can end while the device is away. `matches` is the whole list. */
@@ -26,8 +26,8 @@ export async function forgetChatsOutside(matches) {
   const current = new Set(matches.map(({ id }) => keyOf(id)));
   const isEnded = (key) => key.startsWith(keyOf('')) && !current.has(key);
   removeUnsent(({ code }) => code === 'match_not_found');
-  const ended = (await AsyncStorage.getAllKeys()).filter(isEnded);
-  await Promise.all(ended.map((key) => AsyncStorage.removeItem(key)));
+  const ended = (await storage.getAllKeys()).filter(isEnded);
+  await Promise.all(ended.map((key) => storage.removeItem(key)));
 }
 
 function follow(thread, matchId, onRead) {
@@ -43,7 +43,8 @@ function follow(thread, matchId, onRead) {
     onSocketEvent('resync', catchUp),
     focusManager.subscribe((focused) => focused && catchUp()),
   ];
-  AsyncStorage.getItem(keyOf(matchId))
+  storage
+    .getItem(keyOf(matchId))
     .then((saved) => thread.restore(JSON.parse(saved) ?? []))
     .finally(thread.catchUp);
   return () => stops.forEach((stop) => stop());
@@ -73,7 +74,7 @@ export function useThread(matchId) {
     removeUnsent(({ id }) => stored.has(id));
     const latest = JSON.stringify(unbroken(messages).slice(-SAVED_MESSAGES));
     // Only a copy for reading offline.
-    AsyncStorage.setItem(keyOf(matchId), latest).catch(() => {});
+    storage.setItem(keyOf(matchId), latest).catch(() => {});
   }, [matchId, messages, loaded]);
 
   return { ...state, readSeqs, catchUp: thread.catchUp, loadEarlier: thread.loadEarlier };

@@ -3,13 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import SignInPage from './SignInPage';
 import { requestCode } from '../../api/signIn';
 import { deviceRegion } from '../../device/region';
 import { errorText } from '../../utils/errors';
-import BackHeader from '../common/BackHeader';
 import Button from '../common/Button';
-import Headline from '../common/Headline';
-import Screen from '../common/Screen';
 import TextField from '../common/TextField';
 
 const METHODS = {
@@ -56,18 +54,15 @@ export default function AddressScreen({ navigation, route }) {
   }
 
   return (
-    <Screen
-      scroll
-      header={<BackHeader />}
-      footer={
-        <Button
-          label={t('auth.sendCode')}
-          disabled={blank}
-          busy={sending.isPending}
-          onPress={send}
-        />
-      }>
-      <Headline title={t(`auth.${method}.title`)} lead={t('auth.addressLead')} />
+    <SignInPage
+      title={t(`auth.${method}.title`)}
+      lead={t('auth.addressLead')}
+      action={{
+        label: t('auth.sendCode'),
+        disabled: blank,
+        busy: sending.isPending,
+        onPress: send,
+      }}>
       <TextField
         key={method}
         label={t(`auth.${method}.label`)}
@@ -83,6 +78,6 @@ export default function AddressScreen({ navigation, route }) {
         {...input}
       />
       <Button variant="plain" label={t(`auth.${method}.other`)} onPress={switchMethod} />
-    </Screen>
+    </SignInPage>
   );
 }

@@ -5,16 +5,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import SignInPage from './SignInPage';
 import { requestCode } from '../../api/signIn';
 import { signIn, useIsTrial } from '../../caching/account';
 import { showToast } from '../../stores/toast';
 import { errorText } from '../../utils/errors';
 import { fonts } from '../../utils/theme';
-import BackHeader from '../common/BackHeader';
 import Button from '../common/Button';
-import Headline from '../common/Headline';
 import HintBox from '../common/HintBox';
-import Screen from '../common/Screen';
 import TextField from '../common/TextField';
 
 export default function CodeScreen({ route }) {
@@ -47,21 +45,15 @@ export default function CodeScreen({ route }) {
   }
 
   return (
-    <Screen
-      scroll
-      header={<BackHeader />}
-      footer={
-        <Button
-          label={t('auth.signIn')}
-          disabled={blank}
-          busy={verifying.isPending}
-          onPress={verify}
-        />
-      }>
-      <Headline
-        title={t('auth.codeTitle')}
-        lead={t('auth.codeLead', { digits: CODE_DIGITS, address: address.email ?? address.phone })}
-      />
+    <SignInPage
+      title={t('auth.codeTitle')}
+      lead={t('auth.codeLead', { digits: CODE_DIGITS, address: address.email ?? address.phone })}
+      action={{
+        label: t('auth.signIn'),
+        disabled: blank,
+        busy: verifying.isPending,
+        onPress: verify,
+      }}>
       <TextField
         label={t('auth.codeLabel')}
         error={error && errorText(error)}
@@ -80,7 +72,7 @@ export default function CodeScreen({ route }) {
         busy={resending.isPending}
         onPress={() => resending.mutate()}
       />
-    </Screen>
+    </SignInPage>
   );
 }
 

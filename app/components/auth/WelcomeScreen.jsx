@@ -29,7 +29,7 @@ export default function WelcomeScreen({ navigation }) {
 
   const footer = (
     <>
-      {expired && <HintBox>{t('refusals.session_over')}</HintBox>}
+      {expired && <HintBox pinned>{t('refusals.session_over')}</HintBox>}
       <Button icon="mail-outline" {...startWith('email')} />
       <Button icon="call-outline" variant="secondary" {...startWith('phone')} />
     </>

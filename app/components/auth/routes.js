@@ -1,5 +1,6 @@
 import AddressScreen from './AddressScreen';
 import CodeScreen from './CodeScreen';
+import ElsewhereScreen from './ElsewhereScreen';
 import UnderageScreen from './UnderageScreen';
 import WelcomeScreen from './WelcomeScreen';
 
@@ -8,5 +9,7 @@ export const visitorScreens = [
   { name: 'Address', component: AddressScreen },
   { name: 'Code', component: CodeScreen },
 ];
+
+export const elsewhereScreens = [{ name: 'Elsewhere', component: ElsewhereScreen }];
 
 export const underageScreens = [{ name: 'Underage', component: UnderageScreen }];

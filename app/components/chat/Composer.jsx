@@ -3,7 +3,7 @@ import { messageBodySchema } from '@adult-dating-chat/rules/schemas/chat';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import PhotoButton from './PhotoButton';
 import { queueText } from '../../caching/chat/outbox';
@@ -14,6 +14,7 @@ import { colors, sizes, space, type } from '../../utils/theme';
 import FieldError from '../common/FieldError';
 import HintBox from '../common/HintBox';
 import IconButton from '../common/IconButton';
+import TextInput from '../common/TextInput';
 
 /** Why the two cannot chat yet: the member's own verification state, `them`, or null. */
 function lockOf(verification, other) {
@@ -64,6 +65,7 @@ export default function Composer({ match: { id: matchId, member } }) {
     <View style={styles.composer}>
       {lock && (
         <HintBox
+          pinned
           icon="shield-checkmark-outline"
           actionLabel={(lock === 'none' || lock === 'rejected') && t('chat.locked.verify')}
           onAction={() => navigation.navigate('Verification')}>
@@ -78,7 +80,6 @@ export default function Composer({ match: { id: matchId, member } }) {
           aria-label={t('chat.field')}
           placeholder={t('chat.field')}
           placeholderTextColor={colors.onBanner}
-          maxFontSizeMultiplier={2}
           readOnly={Boolean(lock)}
           value={draft}
           onChangeText={(text) => setDraft(matchId, text)}
@@ -112,8 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.target / 2,
     color: colors.text,
     backgroundColor: colors.line,
-    // A phone's field grows with its text by itself.
-    ...Platform.select({ web: { fieldSizing: 'content', outlineColor: colors.accent } }),
+    outlineColor: colors.accent,
   },
   lockedField: { backgroundColor: colors.track },
   send: { backgroundColor: colors.accent },

@@ -38,7 +38,7 @@ export default function ConversationHeader({ match, onReport, onEnded }) {
           <View aria-hidden>
             <Photo storageKey={member.photos[0]} compact style={styles.photo} />
           </View>
-          <Text variant="subheading" numberOfLines={1} style={styles.name}>
+          <Text variant="subheading" growth="tight" numberOfLines={1} style={styles.name}>
             {member.displayName}
           </Text>
         </Touchable>

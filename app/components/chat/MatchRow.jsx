@@ -39,7 +39,7 @@ export default function MatchRow({ match, onPress }) {
             {member.displayName}
           </Text>
           {sample && <Tag tone="lavender" label={sample} style={styles.sample} />}
-          <Text variant="caption" color="muted" style={styles.when}>
+          <Text variant="caption" color="muted" growth="tight" style={styles.when}>
             {when}
           </Text>
         </View>
@@ -53,7 +53,7 @@ export default function MatchRow({ match, onPress }) {
           </Text>
           {unread > 0 && (
             <View role="img" aria-label={t('chat.unread', { count: unread })} style={styles.unread}>
-              <Text variant="caption" color="onAccent" centered>
+              <Text variant="caption" color="onAccent" growth="tight" centered>
                 {unread > UNREAD_LIMIT ? `${UNREAD_LIMIT}+` : unread}
               </Text>
             </View>

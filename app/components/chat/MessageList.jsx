@@ -37,7 +37,7 @@ export default function MessageList({ match }) {
   const notLoaded = <NotLoaded error={error} onRetry={thread.catchUp} />;
   if (newestFirst.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.empty}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
         {loaded || !match.lastMessage ? (
           <Notice
             icon="heart-outline"
@@ -71,7 +71,11 @@ export default function MessageList({ match }) {
   return (
     <>
       {loaded && error && connected && (
-        <HintBox actionLabel={t('common.retry')} onAction={thread.catchUp} style={styles.behind}>
+        <HintBox
+          pinned
+          actionLabel={t('common.retry')}
+          onAction={thread.catchUp}
+          style={styles.behind}>
           {t('chat.behind')}
         </HintBox>
       )}

@@ -43,11 +43,11 @@ function MessageRow({ message, name, status, startsDay, startsTurn }) {
         )}
         <View style={[styles.facts, own && styles.toEnd]}>
           {own && (
-            <Text variant="caption" color={STATUS_INK[status]}>
+            <Text variant="caption" growth="tight" color={STATUS_INK[status]}>
               {t(`chat.status.${status}`)}
             </Text>
           )}
-          <Text variant="caption" color="muted">
+          <Text variant="caption" growth="tight" color="muted">
             {timeText(sentAt)}
           </Text>
         </View>

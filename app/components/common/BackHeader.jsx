@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import IconButton from './IconButton';
 import Text from './Text';
-import { sizes, space } from '../../utils/theme';
+import { headerRow, space } from '../../utils/theme';
 
 /** A back arrow and a `title`; `children` follow them. `onBack` defaults to going back. */
 export default function BackHeader({ title, onBack, children }) {
@@ -18,7 +18,12 @@ export default function BackHeader({ title, onBack, children }) {
         onPress={onBack ?? (() => navigation.goBack())}
       />
       {title && (
-        <Text role="heading" variant="subheading" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="subheading"
+          growth="tight"
+          numberOfLines={1}
+          style={styles.title}>
           {title}
         </Text>
       )}
@@ -28,12 +33,6 @@ export default function BackHeader({ title, onBack, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-  },
+  header: { ...headerRow, gap: space.xs, paddingHorizontal: space.xs },
   title: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import Photo from './Photo';
 import Touchable from './Touchable';
 import Wordmark from './Wordmark';
 import { mainPhotoKey, useSession } from '../../stores/session';
-import { radius, sizes, space } from '../../utils/theme';
+import { headerRow, radius, sizes, space } from '../../utils/theme';
 
 const NARROW_PHONE = 360;
 
@@ -32,13 +32,7 @@ export default function BrandHeader({ children }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: sizes.header,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.lg,
-    paddingRight: space.md,
-  },
+  header: { ...headerRow, paddingLeft: space.lg, paddingRight: space.md },
   wordmark: { flex: 1 },
   slot: { width: sizes.target, alignItems: 'center', justifyContent: 'center' },
   avatar: { width: 36, height: 36, borderRadius: radius.pill },

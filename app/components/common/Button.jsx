@@ -33,7 +33,7 @@ export default function Button({
       {...props}>
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {!busy && icon && <Icon name={icon} size={20} color={ink} />}
-      <Text variant="strong" color={ink} centered style={styles.label}>
+      <Text variant="strong" growth="headline" color={ink} centered style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: PADDING,
+    paddingVertical: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.line,

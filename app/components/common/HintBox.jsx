@@ -3,25 +3,35 @@ import { StyleSheet, View } from 'react-native';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import useStacked from './useStacked';
 import { colors, radius, sizes, space } from '../../utils/theme';
 
-/** A quiet indigo note. `children` is its text; `actionLabel` and `onAction` add a button. */
+/**
+ * A quiet indigo note. `children` is its text; `actionLabel` and `onAction` add a button.
+ * A `pinned` one does not scroll away, so large text enlarges it less.
+ */
 export default function HintBox({
   icon = 'information-circle-outline',
   actionLabel,
   onAction,
+  pinned,
   style,
   children,
 }) {
+  const stacked = useStacked() && !pinned;
+  const growth = pinned ? 'tight' : 'full';
   return (
-    <View style={[styles.box, style]}>
+    <View style={[styles.box, stacked && styles.stacked, style]}>
       <Icon name={icon} size={20} color="accent" />
-      <Text variant="small" color="onBanner" style={styles.text}>
+      <Text variant="small" color="onBanner" growth={growth} style={styles.text}>
         {children}
       </Text>
       {actionLabel && (
-        <Touchable label={actionLabel} onPress={onAction} style={styles.action}>
-          <Text variant="smallLabel" color="accent" centered>
+        <Touchable
+          label={actionLabel}
+          onPress={onAction}
+          style={[styles.action, stacked ? styles.below : styles.beside]}>
+          <Text variant="smallLabel" color="accent" growth={growth} centered>
             {actionLabel}
           </Text>
         </Touchable>
@@ -41,5 +51,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentStrip,
   },
   text: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '40%', justifyContent: 'center' },
+  stacked: { flexWrap: 'wrap', rowGap: 0 },
+  action: { justifyContent: 'center' },
+  beside: { maxWidth: '40%' },
+  below: { width: '100%' },
 });

@@ -13,7 +13,7 @@ export default function Notice({ icon, iconColor = 'accent', title, message, sty
           <Icon name={icon} size={28} color={iconColor} />
         </View>
       )}
-      <Text role="heading" variant="subheading" centered>
+      <Text role="heading" variant="subheading" growth="headline" centered>
         {title}
       </Text>
       {message && (

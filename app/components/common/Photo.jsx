@@ -10,6 +10,9 @@ import { isConnected, useConnection } from '../../stores/connection';
 import { useSession } from '../../stores/session';
 import { colors, space } from '../../utils/theme';
 
+// A crop takes more from the foot of a portrait than from its head.
+const WHERE_FACES_ARE = { left: '50%', top: '25%' };
+
 /** Fetches photos ahead, so that a Photo shows them at once. A failure is left for Photo to show. */
 export function prefetchPhotos(storageKeys) {
   const { token } = useSession.getState();
@@ -74,6 +77,7 @@ function StoredPhoto({ storageKey, label = '', compact, fit }) {
       accessible={Boolean(label)}
       accessibilityLabel={label}
       contentFit={fit}
+      contentPosition={fit === 'cover' ? WHERE_FACES_ARE : 'center'}
       cachePolicy="memory-disk"
       draggable={false}
       onError={() => setFailed(true)}

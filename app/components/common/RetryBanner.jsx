@@ -17,6 +17,7 @@ export default function RetryBanner({ onRetry }) {
   return (
     <View role="alert" style={[styles.banner, { paddingTop: top }]}>
       <HintBox
+        pinned
         icon="cloud-offline-outline"
         actionLabel={t('common.retry')}
         onAction={onRetry}

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import Text from './Text';
 import Touchable from './Touchable';
+import useStacked from './useStacked';
 import { colors, radius, shadows, space } from '../../utils/theme';
 
 /** One of a few `options`, `[{value, label}]`. `label` names the whole for a screen reader. */
 export default function Segmented({ label, options, value, onChange }) {
+  const stacked = useStacked();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, !stacked && styles.row]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -17,7 +19,7 @@ export default function Segmented({ label, options, value, onChange }) {
             label={option.label}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}>
+            style={[styles.segment, !stacked && styles.share, chosen && styles.chosen]}>
             <Text variant="smallLabel" color={chosen ? 'accent' : 'muted'} centered>
               {option.label}
             </Text>
@@ -31,11 +33,12 @@ export default function Segmented({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   track: {
     minHeight: 58,
-    flexDirection: 'row',
     padding: space.xs,
     borderRadius: radius.control + space.xs,
     backgroundColor: colors.track,
   },
-  segment: { flex: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.control },
+  row: { flexDirection: 'row' },
+  share: { flex: 1 },
+  segment: { justifyContent: 'center', padding: space.xs, borderRadius: radius.control },
   chosen: { backgroundColor: colors.surface, ...shadows.card },
 });

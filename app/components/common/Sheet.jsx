@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Dialog from './Dialog';
 import IconButton from './IconButton';
 import Text from './Text';
-import Toast from './Toast';
 import { colors, radius, sizes, space } from '../../utils/theme';
 
 /**
@@ -20,39 +20,35 @@ export default function Sheet({ visible = true, title, subtitle, onClose, footer
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={reducedMotion ? 'none' : 'fade'}
-      onRequestClose={onClose}>
+    <Dialog label={title} animationType={reducedMotion ? 'none' : 'fade'} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}>
         <View style={[styles.panel, { paddingBottom: insets.bottom + space.lg }]}>
           <View style={styles.head}>
             <View style={styles.titles}>
-              <Text role="heading" variant="subheading">
+              <Text role="heading" variant="subheading" growth="tight">
                 {title}
               </Text>
               {subtitle && (
-                <Text variant="small" color="muted">
+                <Text variant="small" color="muted" growth="tight">
                   {subtitle}
                 </Text>
               )}
             </View>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
       </KeyboardAvoidingView>
-      <Toast />
-    </Modal>
+    </Dialog>
   );
 }
 

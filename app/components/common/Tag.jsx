@@ -8,8 +8,6 @@ const TONES = {
   plain: { ground: 'tag', ink: 'text' },
   accent: { ground: 'accentWash', ink: 'accent' },
   solid: { ground: 'accent', ink: 'onAccent' },
-  periwinkle: { ground: 'periwinkle', ink: 'text' },
-  lilac: { ground: 'lilac', ink: 'text' },
   lavender: { ground: 'lavender', ink: 'text' },
   gold: { ground: 'goldWash', ink: 'gold' },
 };
@@ -20,7 +18,7 @@ export default function Tag({ label, tone = 'plain', icon, style, ...props }) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[ground] }, style]} {...props}>
       {icon && <Icon name={icon} size={13} color={ink} />}
-      <Text variant="caption" color={ink} style={styles.label}>
+      <Text variant="caption" growth="headline" color={ink} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -1,14 +1,28 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 
-import { colors, type } from '../../utils/theme';
+import { enlarged } from '../../device/textSize';
+import { colors, textGrowth, type } from '../../utils/theme';
 
-/** `variant` is a key of the theme's `type`, and `color` one of its `colors`. */
-export default function Text({ variant = 'body', color = 'text', centered, style, ...props }) {
+const HEADLINE_SIZE = 20;
+
+/** `variant` is a key of the theme's `type`, `color` of its `colors` and `growth` of `textGrowth`. */
+export default function Text({
+  variant = 'body',
+  color = 'text',
+  growth = type[variant].fontSize >= HEADLINE_SIZE ? 'headline' : 'full',
+  centered,
+  style,
+  ...props
+}) {
+  const look = [styles.text, type[variant], { color: colors[color] }, centered && styles.centered];
+  const limit = textGrowth[growth];
   return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      style={[type[variant], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
-      {...props}
-    />
+    <NativeText maxFontSizeMultiplier={limit} style={enlarged([look, style], limit)} {...props} />
   );
 }
+
+const styles = StyleSheet.create({
+  // What a phone does unasked. A browser would squeeze a text, or let a long word out of its box.
+  text: { flexShrink: 0, minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

@@ -1,8 +1,9 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import FieldError from './FieldError';
 import Text from './Text';
+import TextInput from './TextInput';
 import { colors, fonts, radius, space } from '../../utils/theme';
 
 /** An outlined card with its `label` inside, and an `error` or a `hint` below. The rest is TextInput's. */
@@ -35,7 +36,6 @@ export default function TextField({
           ref={inputRef}
           aria-label={label}
           aria-invalid={invalid}
-          maxFontSizeMultiplier={2}
           placeholderTextColor={colors.idleIcon}
           onFocus={() => setFocused(true)}
           onBlur={() => {

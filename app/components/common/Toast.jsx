@@ -1,23 +1,25 @@
-import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Text from './Text';
-import { addToastHost, useToast } from '../../stores/toast';
+import { useModals } from '../../stores/modals';
+import { useToast } from '../../stores/toast';
 import { colors, radius, shadows, sizes, space } from '../../utils/theme';
 
-/** Shows what `showToast` was given. A modal covers the app's own Toast, so it mounts another. */
-export default function Toast() {
-  const id = useId();
+/** Shows what `showToast` was given. A modal covers the app's own Toast, so it mounts another with its `modalId`. */
+export default function Toast({ modalId }) {
   const { top } = useSafeAreaInsets();
-  const text = useToast((toast) => (toast.hosts.at(-1) === id ? toast.text : null));
-  useEffect(() => addToastHost(id), [id]);
+  const onTop = useModals(({ open }) => open.at(-1) === modalId);
+  const text = useToast((toast) => (onTop ? toast.text : null));
+
+  // It keeps clear of a screen's header, and of a tall sheet's title.
+  const gap = modalId ? space.xs : sizes.header + space.sm;
 
   return (
-    <View role="status" style={[styles.slot, { top: top + sizes.header + space.sm }]}>
+    <View role="status" style={[styles.slot, { top: top + gap }]}>
       {text && (
         <View style={styles.toast}>
-          <Text variant="smallLabel" color="onAccent" centered>
+          <Text variant="smallLabel" growth="headline" color="onAccent" centered>
             {text}
           </Text>
         </View>

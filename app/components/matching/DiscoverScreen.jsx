@@ -55,7 +55,7 @@ export default function DiscoverScreen({ navigation }) {
         <CardStack onDetails={showDetails} />
       </View>
       {(status === 'cards' || status === 'loading') && <DeckActions onDetails={showDetails} />}
-      {/* iOS presents one modal at a time, so the sheets step aside for a match. */}
+      {/* iOS presents one modal at a time, so the sheets step aside for the Paywall. */}
       {focused && <FilterSheet />}
       {focused && <OutOfLikesSheet />}
     </Screen>

@@ -11,6 +11,7 @@ import { readBirthDate, typedPartsOf } from '../../utils/typedBirthDate';
 import ConfirmSheet from '../common/ConfirmSheet';
 import FieldError from '../common/FieldError';
 import TextField from '../common/TextField';
+import useStacked from '../common/useStacked';
 
 const PARTS = ['day', 'month', 'year'];
 const DATE_IN_WORDS = { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' };
@@ -21,6 +22,7 @@ export default function BirthStep({ page, profile, onChange }) {
   const [typed, setTyped] = useState(typedPartsOf(profile.birthDate));
   const [refusal, setRefusal] = useState(null);
   const [confirming, setConfirming] = useState(null);
+  const stacked = useStacked();
   const filled = PARTS.every((part) => typed[part].trim() !== '');
 
   function review() {
@@ -49,7 +51,7 @@ export default function BirthStep({ page, profile, onChange }) {
 
   return (
     <StepPage {...page} ready={filled} onContinue={review}>
-      <View style={styles.parts}>
+      <View style={[styles.parts, !stacked && styles.row]}>
         {PARTS.map((part) => (
           <TextField
             key={part}
@@ -61,7 +63,7 @@ export default function BirthStep({ page, profile, onChange }) {
             onSubmitEditing={review}
             inputMode="numeric"
             autoComplete={`${AUTOFILL}-${part}`}
-            style={part === 'year' ? styles.year : styles.part}
+            style={!stacked && (part === 'year' ? styles.year : styles.part)}
           />
         ))}
       </View>
@@ -81,7 +83,8 @@ export default function BirthStep({ page, profile, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  parts: { flexDirection: 'row', gap: space.sm },
+  parts: { gap: space.sm },
+  row: { flexDirection: 'row' },
   part: { flex: 3 },
   year: { flex: 4 },
 });

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import StepPage from './StepPage';
 import { saveLocation } from '../../caching/me';
-import { openAppSettings } from '../../device/appSettings';
 import { currentPosition } from '../../device/position';
 import { useSession } from '../../stores/session';
 import { errorText } from '../../utils/errors';
@@ -14,6 +13,7 @@ import { colors, radius, shadows, space } from '../../utils/theme';
 import Button from '../common/Button';
 import FieldError from '../common/FieldError';
 import IconLine from '../common/IconLine';
+import OpenSettingsButton from '../common/OpenSettingsButton';
 import Text from '../common/Text';
 
 export default function LocationStep({ page }) {
@@ -69,13 +69,7 @@ export default function LocationStep({ page }) {
           label={t('onboarding.location.chooseCity')}
           onPress={chooseCity}
         />
-        {denied && openAppSettings && (
-          <Button
-            variant="plain"
-            label={t('onboarding.location.openSettings')}
-            onPress={openAppSettings}
-          />
-        )}
+        {denied && <OpenSettingsButton />}
       </View>
     </StepPage>
   );

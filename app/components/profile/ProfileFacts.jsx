@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, space } from '../../utils/theme';
 import { labelOf, labelsOf } from '../../utils/vocabulary';
 import Text from '../common/Text';
+import useStacked from '../common/useStacked';
 
 /** What the member has said about themselves, a strip for each answer. */
 export default function ProfileFacts({ user }) {
   const { t } = useTranslation();
+  const stacked = useStacked();
   const facts = Object.entries({
     intention: labelOf(user.intention),
     interests: labelsOf(user.interests),
@@ -18,13 +20,13 @@ export default function ProfileFacts({ user }) {
   return (
     <View style={styles.facts}>
       {facts.map(([name, answer]) => (
-        <View key={name} style={styles.strip}>
+        <View key={name} style={[styles.strip, !stacked && styles.row]}>
           <View style={styles.tile}>
             <Text variant="smallLabel" color="accent" centered>
               {t(`profile.facts.${name}`)}
             </Text>
           </View>
-          <Text variant="small" style={styles.answer}>
+          <Text variant="small" style={[styles.answer, !stacked && styles.beside]}>
             {answer}
           </Text>
         </View>
@@ -35,8 +37,9 @@ export default function ProfileFacts({ user }) {
 
 const styles = StyleSheet.create({
   facts: { gap: space.sm },
+  row: { flexDirection: 'row' },
   strip: {
-    flexDirection: 'row',
+    padding: space.xs,
     borderRadius: radius.control,
     backgroundColor: colors.accentStrip,
   },
@@ -44,9 +47,10 @@ const styles = StyleSheet.create({
     minWidth: 88,
     justifyContent: 'center',
     padding: space.sm,
-    borderRadius: radius.control,
+    borderRadius: radius.control - space.xs,
     backgroundColor: colors.surface,
     ...shadows.card,
   },
-  answer: { flex: 1, padding: space.md },
+  answer: { padding: space.md },
+  beside: { flex: 1 },
 });

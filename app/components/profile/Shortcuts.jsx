@@ -43,10 +43,10 @@ function Shortcut({ screen, icon, ink, ground, title, hint }) {
       <View style={[styles.disc, { backgroundColor: colors[ground] }]}>
         <Icon name={icon} size={20} color={ink} />
       </View>
-      <Text variant="strong" centered>
+      <Text variant="strong" growth="headline" centered>
         {title}
       </Text>
-      <Text variant="caption" color="muted" centered>
+      <Text variant="caption" growth="headline" color="muted" centered>
         {hint}
       </Text>
     </Touchable>

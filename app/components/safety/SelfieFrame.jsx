@@ -22,7 +22,7 @@ export default function SelfieFrame({ state, selfie }) {
           source={{ uri: selfie.uri }}
           accessible
           accessibilityLabel={t('safety.verification.preview')}
-          contentFit="contain"
+          contentPosition="top"
           style={StyleSheet.absoluteFill}
         />
       ) : (
@@ -37,7 +37,7 @@ export default function SelfieFrame({ state, selfie }) {
 const styles = StyleSheet.create({
   frame: {
     flex: 1,
-    minHeight: 120,
+    minHeight: 200,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

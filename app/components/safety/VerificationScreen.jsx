@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import SelfieFrame from './SelfieFrame';
 import { submitSelfie } from '../../caching/account';
-import { openAppSettings } from '../../device/appSettings';
 import { takeSelfie } from '../../device/camera';
 import { useSession } from '../../stores/session';
 import { errorText } from '../../utils/errors';
@@ -13,6 +12,7 @@ import Button from '../common/Button';
 import FieldError from '../common/FieldError';
 import Headline from '../common/Headline';
 import HintBox from '../common/HintBox';
+import OpenSettingsButton from '../common/OpenSettingsButton';
 import Screen from '../common/Screen';
 
 export default function VerificationScreen({ navigation }) {
@@ -31,14 +31,13 @@ export default function VerificationScreen({ navigation }) {
   const leave = () => (isFirstScreen ? navigation.replace('Tabs') : navigation.goBack());
   const wantsSelfie = state === 'none' || state === 'rejected';
   const error = shooting.error ?? sending.error;
+  const cameraDenied = error?.code === 'camera_denied';
   const shoot = () => shooting.mutate();
 
   const selfieActions = (
     <>
-      <FieldError>{error && errorText(error)}</FieldError>
-      {error?.code === 'camera_denied' && openAppSettings && (
-        <Button variant="secondary" label={t('openSettings')} onPress={openAppSettings} />
-      )}
+      <FieldError>{error && !cameraDenied && errorText(error)}</FieldError>
+      {cameraDenied && <OpenSettingsButton />}
       {selfie ? (
         <>
           <Button
@@ -73,7 +72,8 @@ export default function VerificationScreen({ navigation }) {
           <Button label={t(isFirstScreen ? 'browse' : 'done')} onPress={leave} />
         )
       }>
-      <Headline title={t(`${state}.title`)} lead={t(`${state}.lead`)} />
+      <FieldError>{cameraDenied && errorText(error)}</FieldError>
+      <Headline centered title={t(`${state}.title`)} lead={t(`${state}.lead`)} />
       <SelfieFrame state={state} selfie={selfie} />
       {state !== 'approved' && <HintBox icon="lock-closed-outline">{t('privacy')}</HintBox>}
     </Screen>

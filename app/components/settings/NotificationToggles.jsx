@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import SwitchRow from './SwitchRow';
 import { setNotification } from '../../caching/notifications';
-import { openAppSettings } from '../../device/appSettings';
 import { useNotifications } from '../../stores/notifications';
-import Button from '../common/Button';
 import FieldError from '../common/FieldError';
+import OpenSettingsButton from '../common/OpenSettingsButton';
 
 export default function NotificationToggles() {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.notifications' });
@@ -25,9 +24,7 @@ export default function NotificationToggles() {
         />
       ))}
       <FieldError>{denied && t('denied')}</FieldError>
-      {denied && openAppSettings && (
-        <Button variant="secondary" label={t('openSettings')} onPress={openAppSettings} />
-      )}
+      {denied && <OpenSettingsButton />}
     </>
   );
 }

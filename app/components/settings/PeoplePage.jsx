@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { dayText } from '../../utils/dates';
-import { panelRow } from '../../utils/theme';
+import { panel, panelRow } from '../../utils/theme';
 import BackHeader from '../common/BackHeader';
 import Button from '../common/Button';
 import PagedList from '../common/PagedList';
 import Screen from '../common/Screen';
 import Text from '../common/Text';
+import useStacked from '../common/useStacked';
 
 /**
  * The people of `query`, each with the day in their `dateField` and a button that calls
@@ -15,13 +16,14 @@ import Text from '../common/Text';
  */
 export default function PeoplePage({ page, icon, query, dateField, onAction, children }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings' });
+  const stacked = useStacked();
   const action = t(`${page}.action`);
 
   function renderPerson({ item }) {
     const displayName = item.displayName ?? t('deletedAccount');
     return (
-      <View style={panelRow}>
-        <View style={styles.words}>
+      <View style={stacked ? panel : panelRow}>
+        <View style={[styles.words, !stacked && styles.beside]}>
           <Text variant="label">{displayName}</Text>
           <Text variant="small" color="muted">
             {t(`${page}.since`, { day: dayText(item[dateField]) })}
@@ -51,5 +53,6 @@ export default function PeoplePage({ page, icon, query, dateField, onAction, chi
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: 2 },
+  words: { gap: 2 },
+  beside: { flex: 1 },
 });

@@ -1,15 +1,13 @@
 import { MINUTE } from '@adult-dating-chat/rules/time';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import AccountExits from './AccountExits';
 import { refreshMe } from '../../caching/me';
 import { useSession } from '../../stores/session';
 import { momentText } from '../../utils/dates';
-import Notice from '../common/Notice';
+import NoticePage from '../common/NoticePage';
 import ReasonGiven from '../common/ReasonGiven';
-import Screen from '../common/Screen';
 
 /** All that a suspended or banned member can reach. */
 export default function SanctionScreen() {
@@ -24,18 +22,13 @@ export default function SanctionScreen() {
   }, [status]);
 
   return (
-    <Screen scroll contentStyle={styles.content} footer={<AccountExits />}>
-      <Notice
-        icon={status === 'banned' ? 'ban-outline' : 'time-outline'}
-        iconColor="danger"
-        title={t(`${status}.title`)}
-        message={t(`${status}.message`, { until: suspendedUntil && momentText(suspendedUntil) })}
-      />
+    <NoticePage
+      icon={status === 'banned' ? 'ban-outline' : 'time-outline'}
+      iconColor="danger"
+      title={t(`${status}.title`)}
+      message={t(`${status}.message`, { until: suspendedUntil && momentText(suspendedUntil) })}
+      footer={<AccountExits />}>
       <ReasonGiven reason={sanctionReason} />
-    </Screen>
+    </NoticePage>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
-});

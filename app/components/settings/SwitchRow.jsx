@@ -7,12 +7,7 @@ import Touchable from '../common/Touchable';
 /** The whole row is the switch, since the system's own is under 44 points high. */
 export default function SwitchRow({ label, hint, on, onChange }) {
   return (
-    <Touchable
-      role="switch"
-
-      aria-checked={on}
-      onPress={() => onChange(!on)}
-      style={panelRow}>
+    <Touchable role="switch" aria-checked={on} onPress={() => onChange(!on)} style={panelRow}>
       <View style={styles.words}>
         <Text variant="label">{label}</Text>
         {hint && (

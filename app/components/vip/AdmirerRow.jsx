@@ -10,13 +10,16 @@ import TagList from '../common/TagList';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { factsOf } from '../common/cardWords';
+import useStacked from '../common/useStacked';
 
 const TAGS_SHOWN = 3;
 
 export default function AdmirerRow({ card, onDetails }) {
   const { t } = useTranslation();
+  const stacked = useStacked();
   const name = card.displayName;
   const tags = [...new Set([...card.sharedInterests, ...card.interests])].slice(0, TAGS_SHOWN);
+  const line = stacked ? styles.stack : styles.line;
   const choice = (action) => ({
     label: t(`vip.likes.${action}`),
     'aria-label': `${t(`vip.likes.${action}`)}: ${name}`,
@@ -26,11 +29,11 @@ export default function AdmirerRow({ card, onDetails }) {
 
   return (
     <View style={styles.card}>
-      <Touchable onPress={() => onDetails(card)} style={styles.line}>
+      <Touchable onPress={() => onDetails(card)} style={line}>
         <Photo storageKey={card.photos[0]} compact style={styles.photo} />
-        <View style={styles.fill}>
-          <Text variant="subheading" numberOfLines={2}>
-            {name}, {card.age}
+        <View style={!stacked && styles.fill}>
+          <Text variant="subheading" growth="headline" numberOfLines={2}>
+            {t('common.nameAndAge', card)}
           </Text>
           <Text variant="smallLabel" color="accent">
             {t('matching.card.inCommon', { percent: card.compatibility })}
@@ -44,7 +47,7 @@ export default function AdmirerRow({ card, onDetails }) {
         </View>
       </Touchable>
       <TagList tags={tags} shared={card.sharedInterests.slice(0, TAGS_SHOWN)} />
-      <View style={styles.line}>
+      <View style={line}>
         <Button variant="secondary" {...choice('pass')} />
         <Button icon="heart" {...choice('like')} />
       </View>
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     ...shadows.card,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  stack: { gap: space.md },
   photo: { width: 69, height: 69, borderRadius: radius.control },
   fill: { flex: 1 },
   sample: { alignSelf: 'flex-start', marginTop: space.xs },

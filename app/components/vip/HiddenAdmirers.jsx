@@ -1,5 +1,6 @@
-import { BlurView } from 'expo-blur';
+import { BlurTargetView, BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,21 +14,30 @@ const GROUNDS = ['lavender', 'periwinkle', 'lilac'];
 
 /** One blurred card for each admirer. The figures are drawn: the device knows only the `count`. */
 export default function HiddenAdmirers({ count, onPress }) {
-  const { t } = useTranslation();
   return (
     <View style={styles.grid}>
       {Array.from({ length: Math.min(count, MOST_SHOWN) }, (_, place) => (
-        <Touchable key={place} label={t('vip.likes.hidden')} onPress={onPress} style={styles.card}>
-          <LinearGradient
-            colors={[colors[GROUNDS[place % GROUNDS.length]], colors.accentSoft]}
-            style={StyleSheet.absoluteFill}
-          />
-          <Icon name="person" size={140} color={place % 2 ? 'onBanner' : 'accent'} />
-          <BlurView intensity={50} tint="default" style={StyleSheet.absoluteFill} />
-          <Tag tone="gold" icon="lock-closed" label={t('common.vip')} style={styles.lock} />
-        </Touchable>
+        <HiddenAdmirer key={place} place={place} onPress={onPress} />
       ))}
     </View>
+  );
+}
+
+function HiddenAdmirer({ place, onPress }) {
+  const { t } = useTranslation();
+  const figure = useRef(null);
+  return (
+    <Touchable label={t('vip.likes.hidden')} onPress={onPress} style={styles.card}>
+      <BlurTargetView ref={figure} style={StyleSheet.absoluteFill}>
+        <LinearGradient
+          colors={[colors[GROUNDS[place % GROUNDS.length]], colors.accentSoft]}
+          style={styles.ground}>
+          <Icon name="person" size={140} color={place % 2 ? 'idleIcon' : 'accent'} />
+        </LinearGradient>
+      </BlurTargetView>
+      <BlurView blurTarget={figure} blurMethod="dimezisBlurView" style={StyleSheet.absoluteFill} />
+      <Tag tone="gold" icon="lock-closed" label={t('common.vip')} style={styles.lock} />
+    </Touchable>
   );
 }
 
@@ -38,13 +48,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: space.md,
   },
-  card: {
-    width: '48.3%',
-    aspectRatio: 0.82,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.card,
-  },
+  card: { width: '48.3%', aspectRatio: 0.82, overflow: 'hidden', borderRadius: radius.card },
+  ground: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   lock: { position: 'absolute', left: space.md, bottom: space.md },
 });

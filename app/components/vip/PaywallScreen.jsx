@@ -10,6 +10,7 @@ import PlanCards from './PlanCards';
 import { priceText } from './priceText';
 import { buyPlan, restorePurchases, useEntitlement, usePlans } from '../../caching/vip';
 import { showToast } from '../../stores/toast';
+import { dayText } from '../../utils/dates';
 import { errorText } from '../../utils/errors';
 import BackHeader from '../common/BackHeader';
 import Button from '../common/Button';
@@ -49,13 +50,15 @@ export default function PaywallScreen({ navigation }) {
       }),
   });
 
-  const footer = plan && (
+  const footer = plans.data && (
     <>
       <FieldError>{billing.error && errorText(billing.error)}</FieldError>
-      <Button
-        label={t('vip.paywall.buy', { price: priceText(plan) })}
-        {...control('buy', entitlement ? 'extended' : 'bought')}
-      />
+      {plan && (
+        <Button
+          label={t('vip.paywall.buy', { price: priceText(plan) })}
+          {...control('buy', entitlement ? 'extended' : 'bought')}
+        />
+      )}
       <Button
         variant="plain"
         label={t('vip.paywall.restore')}
@@ -63,20 +66,22 @@ export default function PaywallScreen({ navigation }) {
       />
     </>
   );
-  const date =
-    entitlement &&
-    new Date(entitlement.expiresAt).toLocaleDateString(undefined, { dateStyle: 'long' });
+  const offer = entitlement ? 'vip.paywall.extendLead' : 'vip.paywall.lead';
+  const lead = [
+    entitlement && t('vip.paywall.activeLead', { date: dayText(entitlement.expiresAt) }),
+    t(plans.data?.length === 0 ? 'refusals.store_off' : offer),
+  ];
 
   return (
     <Screen scroll header={<BackHeader title={t('common.vip')} />} footer={footer}>
       <Headline
+        centered
         title={t(entitlement ? 'vip.paywall.activeTitle' : 'vip.paywall.title')}
-        lead={t(entitlement ? 'vip.paywall.activeLead' : 'vip.paywall.lead', { date })}
+        lead={lead.filter(Boolean).join(' ')}
       />
       {plans.isPending && <Loading />}
       {plans.isLoadingError && <ErrorState error={plans.error} onRetry={plans.refetch} />}
       {plan && <PlanCards plans={plans.data} chosen={plan} onChoose={setPlanId} />}
-      {plans.data?.length === 0 && <HintBox>{t('refusals.store_off')}</HintBox>}
       {Object.entries(PERK_ICONS).map(([perk, icon]) => (
         <IconLine key={perk} icon={icon} gold>
           <Text variant="label">{t(`vip.paywall.perks.${perk}`)}</Text>

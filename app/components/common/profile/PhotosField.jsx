@@ -18,7 +18,7 @@ import Touchable from '../Touchable';
 
 // The rest of the window holds a heading, the strip, its buttons and the screen's own button.
 const ROOM_AROUND_PREVIEW = 480;
-const PREVIEW_HEIGHT = { min: 132, max: 400 };
+const PREVIEW_HEIGHT = { min: 220, max: 400 };
 
 /**
  * Adds, removes and reorders `photos`, a list of storage keys. `uploads` is from usePhotoUploads.
@@ -137,7 +137,7 @@ function Tool({ name, icon, ...props }) {
   return (
     <Touchable label={t(`profileForm.photos.${name}`)} style={styles.tool} {...props}>
       <Icon name={icon} color="accent" />
-      <Text variant="caption" centered>
+      <Text variant="caption" growth="tight" centered>
         {t(`profileForm.photos.${name}Short`)}
       </Text>
     </Touchable>
@@ -151,7 +151,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: space.md,
     left: space.md,
+    right: space.md,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.sm,
   },
   empty: { justifyContent: 'center', paddingVertical: space.lg },

@@ -33,7 +33,7 @@ export default function BoostButton() {
           onPress={() => setOpen(true)}
           style={[styles.button, styles.running]}>
           <Icon name="flash" size={16} color="gold" />
-          <Text variant="caption" color="gold" maxFontSizeMultiplier={1.3} style={styles.clock}>
+          <Text variant="caption" color="gold" growth="tight" style={styles.clock}>
             {timeLeft}
           </Text>
         </Touchable>

@@ -8,23 +8,31 @@ import Text from '../../common/Text';
 import { factsOf } from '../../common/cardWords';
 
 // The caption shares a fixed height with the photo; the details give it all at any size.
-const OVER_PHOTO = { color: 'onAccent', maxFontSizeMultiplier: 1.4 };
+const OVER_PHOTO = { color: 'onAccent', growth: 'tight' };
 
-/** Name, age, intention and distance, in white for the foot of a photo. */
-export default function CardCaption({ card, nameLines = 1 }) {
+/** Name, age, intention and distance, in white for the foot of a photo. `whole` cuts no name short. */
+export default function CardCaption({ card, whole }) {
   const { t } = useTranslation();
+  const age = (
+    <Text variant="title" style={styles.age} {...OVER_PHOTO}>
+      {card.age}
+    </Text>
+  );
   return (
     <View style={styles.caption}>
       {card.isSample && (
         <Tag tone="lavender" label={t('matching.card.sample')} style={styles.sample} />
       )}
       <View style={styles.nameRow}>
-        <Text variant="title" numberOfLines={nameLines} style={styles.name} {...OVER_PHOTO}>
+        <Text
+          variant="title"
+          numberOfLines={whole ? undefined : 1}
+          style={styles.name}
+          {...OVER_PHOTO}>
           {card.displayName}
+          {whole && <> {age}</>}
         </Text>
-        <Text variant="title" style={styles.age} {...OVER_PHOTO}>
-          {card.age}
-        </Text>
+        {!whole && age}
         {card.verified && (
           <View accessible role="img" aria-label={t('matching.card.verified')}>
             <Icon name="shield-checkmark" size={20} color="onAccent" />

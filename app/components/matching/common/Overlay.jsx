@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, shadows, sizes, space } from '../../../utils/theme';
-import Toast from '../../common/Toast';
+import { focusedPage } from '../../common/BlurrablePage';
+import Dialog from '../../common/Dialog';
 
 /**
  * A screen that is a white card over a dark blur. `children` scroll; `corner` floats at the top
@@ -14,24 +15,28 @@ export default function Overlay({ label, onClose, corner, footer, children }) {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const margins = { paddingTop: insets.top + space.lg, paddingBottom: insets.bottom + space.lg };
-  const overlay = (
-    <View style={[styles.centre, margins]} onAccessibilityEscape={onClose}>
-      <BlurView tint="dark" intensity={40} style={StyleSheet.absoluteFill} />
-      <View style={styles.card}>
-        {corner && <View style={styles.corner}>{corner}</View>}
-        <ScrollView tabIndex={0}>{children}</ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-      <Toast />
-    </View>
-  );
-  if (Platform.OS !== 'web') return overlay;
   // In a browser only a Modal keeps the keyboard's focus inside and closes on Escape.
+  const inBrowser = Platform.OS === 'web';
+  if (inBrowser && !focused) return null;
+
   return (
-    <Modal transparent visible={focused} aria-label={label} onRequestClose={onClose}>
-      {overlay}
-    </Modal>
+    <Dialog label={label} presented={!inBrowser} onClose={onClose}>
+      <View style={[styles.centre, margins]} onAccessibilityEscape={onClose}>
+        <BlurView
+          tint="dark"
+          intensity={40}
+          blurTarget={focusedPage}
+          blurMethod="dimezisBlurViewSdk31Plus"
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.card}>
+          {corner && <View style={styles.corner}>{corner}</View>}
+          <ScrollView tabIndex={0}>{children}</ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      </View>
+    </Dialog>
   );
 }
 

@@ -7,8 +7,11 @@ import { colors, radius, space } from '../../../utils/theme';
 import Icon from '../../common/Icon';
 import Photo, { prefetchPhotos } from '../../common/Photo';
 
-// Under the caption the shade is dark enough for white text on a white photo.
 const shade = (alpha) => `${colors.text}${alpha}`;
+// Eased at both ends, since a straight fade shows an edge.
+const FADE = ['00', '0A', '24', '48', '6E', '8C', '9A'].map(shade);
+// Dark enough for white text on a white photo.
+const UNDER_CAPTION = ['9A', 'C8'].map(shade);
 
 const PLACEHOLDER_ROOM = 220;
 
@@ -51,8 +54,8 @@ export default function PhotoPager({ card, active = true, wasDragged, style, chi
             ))}
         </View>
         <View style={styles.caption}>
-          <LinearGradient colors={[shade('00'), shade('38'), shade('A0')]} style={styles.fade} />
-          <LinearGradient colors={[shade('A0'), shade('D0')]} style={StyleSheet.absoluteFill} />
+          <LinearGradient colors={FADE} style={styles.fade} />
+          <LinearGradient colors={UNDER_CAPTION} style={StyleSheet.absoluteFill} />
           {children}
         </View>
       </View>
@@ -78,7 +81,7 @@ export default function PhotoPager({ card, active = true, wasDragged, style, chi
   );
 }
 
-const FADE_HEIGHT = 56;
+const FADE_HEIGHT = 64;
 
 const styles = StyleSheet.create({
   aboveCaption: { paddingBottom: FADE_HEIGHT + space.xxl },

@@ -39,18 +39,20 @@ function CardFace({ card, active, tagRows, wasDragged, onDetails }) {
         onPress={() => !wasDragged() && onDetails(card)}
         style={styles.foot}>
         <View style={styles.scoreRow}>
-          <Text variant="strong" color="accent" maxFontSizeMultiplier={1.4}>
+          <Text variant="strong" color="accent" growth="tight">
             {inCommon}
           </Text>
           <Meter share={card.compatibility / 100} style={styles.meter} />
           <Icon name="chevron-forward" size={18} color="idleIcon" />
         </View>
-        <TagList
-          tags={card.interests}
-          shared={card.sharedInterests}
-          onTagLayout={({ nativeEvent }) => setTagHeight(nativeEvent.layout.height || tagHeight)}
-          style={[styles.tags, { maxHeight: tagRows * (tagHeight + TAG_GAP) - TAG_GAP }]}
-        />
+        {tagRows > 0 && (
+          <TagList
+            tags={card.interests}
+            shared={card.sharedInterests}
+            onTagLayout={({ nativeEvent }) => setTagHeight(nativeEvent.layout.height || tagHeight)}
+            style={[styles.tags, { maxHeight: tagRows * (tagHeight + TAG_GAP) - TAG_GAP }]}
+          />
+        )}
       </Touchable>
       <IconButton
         icon="flag-outline"

@@ -1,13 +1,16 @@
 import { useCallback, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import CardAnnouncer from './CardAnnouncer';
 import SwipeCard from './SwipeCard';
 import { useDeckStore } from '../../../caching/deckStore';
+import { useTextScale } from '../../../device/textSize';
+import { textGrowth } from '../../../utils/theme';
 import { prefetchPhotos } from '../../common/Photo';
 
-const ROOM_FOR_TWO_TAG_ROWS = 480;
+// The height that a card needs for its first and its second row of interests.
+const ROOM_FOR_TAG_ROWS = [270, 480];
 const PHOTOS_AT_ONCE = 3;
 
 /** The swiped cards that are still flying off. The next card does not wait for them. */
@@ -46,7 +49,7 @@ export default function CardStack({ onDetails }) {
   const [top, next] = cards;
   const [leaving, forget] = useLeavingCards(top, latest);
   const [size, setSize] = useState(null);
-  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(useTextScale(), textGrowth.tight);
   const pull = useSharedValue(0);
   usePhotosAhead(cards);
 
@@ -73,7 +76,7 @@ export default function CardStack({ onDetails }) {
             place={place}
             returning={card.id === undoneId}
             width={size.width}
-            tagRows={size.height >= ROOM_FOR_TWO_TAG_ROWS * fontScale ? 2 : 1}
+            tagRows={ROOM_FOR_TAG_ROWS.filter((room) => size.height >= room * textScale).length}
             pull={pull}
             onGone={forget}
             onDetails={onDetails}

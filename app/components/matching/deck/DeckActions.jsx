@@ -57,11 +57,7 @@ export default function DeckActions({ onDetails }) {
         />
         <View aria-live="polite" style={styles.allowanceSlot}>
           {likesLeft !== null && likesLeft <= FEW_LIKES && (
-            <Text
-              variant="caption"
-              color="accent"
-              maxFontSizeMultiplier={1.3}
-              style={styles.allowance}>
+            <Text variant="caption" color="accent" growth="tight" style={styles.allowance}>
               {t('matching.likes.left', { count: likesLeft })}
             </Text>
           )}

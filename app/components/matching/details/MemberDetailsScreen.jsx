@@ -56,7 +56,7 @@ export default function MemberDetailsScreen({ navigation, route }) {
         )
       }>
       <PhotoPager card={card} style={{ minHeight: height * PHOTO_SHARE_OF_SCREEN }}>
-        <CardCaption card={card} nameLines={3} />
+        <CardCaption card={card} whole />
       </PhotoPager>
       <View style={styles.body}>
         {card.isSample && <HintBox>{t('matching.details.sample')}</HintBox>}

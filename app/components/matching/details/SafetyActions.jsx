@@ -17,7 +17,7 @@ export default function SafetyActions({ card, fromDiscover }) {
   const [asking, setAsking] = useState(false);
   const blocking = useMutation({
     mutationFn: () => blockMember(userId),
-    onSuccess: () => showToast(t('matching.details.blocked', { name })),
+    onSuccess: () => showToast(t('safety.block.done', { name })),
   });
 
   return (
@@ -38,7 +38,7 @@ export default function SafetyActions({ card, fromDiscover }) {
         visible={asking}
         destructive
         title={t('matching.details.blockTitle', { name })}
-        message={t('matching.details.blockMessage')}
+        message={t('safety.block.message')}
         confirmLabel={t('matching.actions.block')}
         busy={blocking.isPending}
         error={blocking.error && errorText(blocking.error)}

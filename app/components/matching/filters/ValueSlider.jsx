@@ -44,7 +44,7 @@ export default function ValueSlider({ label, shown, range: { min, max }, value, 
           {label}
         </Text>
         <View style={styles.pill}>
-          <Text variant="smallLabel" color="accent" centered>
+          <Text variant="smallLabel" color="accent" growth="headline" centered>
             {shown}
           </Text>
         </View>

@@ -29,6 +29,7 @@ export default function LocationBanner() {
   return (
     <>
       <HintBox
+        pinned
         icon="location-outline"
         actionLabel={t(locating.isPending ? 'matching.location.finding' : idleAction)}
         onAction={() => !locating.isPending && locating.mutate()}>
@@ -38,13 +39,9 @@ export default function LocationBanner() {
         <Sheet
           title={t('matching.location.failed')}
           onClose={locating.reset}
-          footer={
-            <>
-              <Button label={t('matching.location.chooseCity')} onPress={chooseCity} />
-              <SettingsButton error={locating.error} />
-            </>
-          }>
+          footer={<Button label={t('matching.location.chooseCity')} onPress={chooseCity} />}>
           <Text color="muted">{errorText(locating.error)}</Text>
+          <SettingsButton error={locating.error} />
         </Sheet>
       )}
     </>

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { useSession } from '../../../stores/session';
+import { mainPhotoKey, useSession } from '../../../stores/session';
 import { colors, radius, shadows, space } from '../../../utils/theme';
 import Icon from '../../common/Icon';
 import Photo from '../../common/Photo';
@@ -11,9 +11,7 @@ const MEETING = { damping: 13, stiffness: 140, mass: 1 };
 
 /** The two photos, leaning in to meet under a heart. */
 export default function MatchPortraits({ member }) {
-  const ownPhoto = useSession(
-    ({ user }) => user?.photos.find(({ moderation }) => moderation !== 'removed')?.storageKey
-  );
+  const ownPhoto = useSession(mainPhotoKey);
   const met = useSharedValue(0);
   useEffect(() => met.set(withSpring(1, MEETING)), [met]);
   const heart = useAnimatedStyle(() => ({ transform: [{ scale: met.get() }] }));

@@ -53,7 +53,7 @@ export default function MatchScreen({ navigation, route }) {
           variant="script"
           color="accent"
           centered
-          maxFontSizeMultiplier={1.3}
+          growth="none"
           style={styles.headline}>
           {t('matching.match.headline')}
         </Text>

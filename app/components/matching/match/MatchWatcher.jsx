@@ -10,13 +10,15 @@ import {
   useUnseenMatches,
   withdrawMatch,
 } from '../../../caching/matchesUnseen';
+import { useModals } from '../../../stores/modals';
 
-/** Opens the Match screen for each match that the member has not seen, but never mid-drag. */
+/** Opens the Match screen for each match that the member has not seen, but never mid-drag or over another modal. */
 export default function MatchWatcher() {
   const navigation = useNavigation();
   const { refetch } = useUnseenMatches();
   const due = useMatchNews(({ waiting, showing }) => waiting.length > 0 && !showing);
   const dragging = useDeckStore((deck) => deck.touchedId !== null);
+  const clear = useModals((modals) => modals.clear);
 
   useEffect(() => {
     const stops = [
@@ -29,8 +31,8 @@ export default function MatchWatcher() {
   }, [refetch]);
 
   useEffect(() => {
-    if (due && !dragging) navigation.navigate('Match', { match: showNextMatch() });
-  }, [due, dragging, navigation]);
+    if (due && clear && !dragging) navigation.navigate('Match', { match: showNextMatch() });
+  }, [due, clear, dragging, navigation]);
 
   return null;
 }

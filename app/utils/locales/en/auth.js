@@ -28,5 +28,10 @@ export default {
   signIn: 'Sign in',
   resend: 'Send a new code',
   resent: 'A new code is on its way',
+  elsewhere: {
+    title: 'The app is open in another tab',
+    message: 'It runs in one tab at a time, so that nothing you send is lost.',
+    useHere: 'Use it here',
+  },
   underageLead: 'This app is for adults only. We haven’t kept your birth date or made a profile.',
 };

@@ -6,6 +6,7 @@ export default {
   continue: 'Continue',
   done: 'Done',
   signOut: 'Sign out',
+  openSettings: 'Open settings',
   reason: 'Reason',
   reasonGiven: 'Reason: {{reason}}',
   nameAndAge: '{{displayName}}, {{age}}',

@@ -16,7 +16,7 @@ export default {
     nextPhoto: 'Next photo',
     sample: 'Sample profile',
     verified: 'Age verified',
-    away: '{{km}} km away',
+    away: '{{km}}\u00A0km\u00A0away',
     inCommon: '{{percent}}% in common',
     explain: 'Explains the score',
     sharedTag: '{{tag}}, shared',
@@ -51,9 +51,6 @@ export default {
     title: 'About {{name}}',
     sample: 'A sample for trying the app, not a real person.',
     blockTitle: 'Block {{name}}?',
-    blockMessage:
-      'You won’t see each other again, and any chat between you ends. They are not told.',
-    blocked: '{{name}} is blocked.',
   },
   why: {
     interests: 'Interests',
@@ -100,7 +97,6 @@ export default {
     missing: 'Where should we look?',
     why: 'We need a place to find people near you. Others see only a rough distance.',
     chooseCity: 'Choose a city',
-    openSettings: 'Open settings',
     browserSettings: 'You can allow location in your browser’s settings for this site.',
   },
   match: {

@@ -37,7 +37,6 @@ export default {
     useDevice: 'Use my location',
     locating: 'Finding you…',
     chooseCity: 'Choose a city',
-    openSettings: 'Open settings',
   },
   rules: {
     title: 'Our safety rules',

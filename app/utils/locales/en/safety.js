@@ -2,19 +2,19 @@ export default {
   verification: {
     header: 'Age verification',
     none: {
-      title: 'Verify your age',
+      title: 'Verify your *age*',
       lead: 'Take a live selfie. You can browse now, and chat once a moderator has approved it.',
     },
     pending: {
-      title: 'Your selfie is in review',
+      title: 'Your selfie is *in review*',
       lead: 'You can browse and match meanwhile. Chat opens as soon as a moderator approves it.',
     },
     approved: {
-      title: 'You’re verified',
+      title: 'You’re *verified*',
       lead: 'Your profile has the badge, and you can chat with verified matches.',
     },
     rejected: {
-      title: 'Let’s try another selfie',
+      title: 'Let’s try another *selfie*',
       lead: 'A moderator could not approve the last one. Face the camera in good light, with nothing covering your face.',
     },
     privacy: 'Only moderators see your selfie, and it is deleted once reviewed.',
@@ -25,7 +25,6 @@ export default {
     later: 'Browse first',
     browse: 'Start browsing',
     done: 'Done',
-    openSettings: 'Open settings',
   },
   report: {
     title: 'Report {{name}}',

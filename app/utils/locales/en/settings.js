@@ -9,7 +9,6 @@ export default {
   notifications: {
     matches: 'New matches',
     messages: 'New messages',
-    openSettings: 'Open settings',
     denied:
       'Notifications are turned off for this app. Allow them in your phone’s or browser’s settings.',
   },

@@ -4,7 +4,7 @@ export default {
     tab: 'Likes',
     count_one: 'person likes you',
     count_other: 'people like you',
-    freeHint: 'Find them in Discover, or see them all now with VIP.',
+    freeHint: 'Find them in Discover, or see them now as a VIP.',
     vipHint: 'Most compatible first. Like back and it’s a match.',
     reveal: 'See who likes you',
     hidden: 'Someone who likes you. See who with VIP',
@@ -17,10 +17,11 @@ export default {
     offlineHint: 'They will load as soon as you reconnect.',
   },
   paywall: {
-    title: 'Meet sooner with VIP',
+    title: 'Meet sooner with *VIP*',
     lead: 'Pay once for the time you choose. Nothing renews.',
-    activeTitle: 'You’re a VIP',
-    activeLead: 'Yours until {{date}}. Another plan adds to that.',
+    activeTitle: 'You’re a *VIP*',
+    activeLead: 'Yours until {{date}}.',
+    extendLead: 'Another plan adds to that.',
     perks: {
       likes: 'See who likes you',
       unlimited: 'Unlimited likes',
