@@ -28,9 +28,10 @@ export async function startApp(options) {
 
   /**
    * Opens the app on a device of its own and returns the page. With `member` it starts signed in.
-   * Location is denied unless `geolocation` is given. Other options are Playwright's, for a context.
+   * Location is denied unless `geolocation` is given, and `textScale` multiplies the browser's font
+   * size. Other options are Playwright's, for a context.
    */
-  async function open({ member, ...device } = {}) {
+  async function open({ member, textScale, ...device } = {}) {
     const context = await browser.newContext({
       viewport: PHONE,
       locale: 'en-US',
@@ -41,6 +42,10 @@ export async function startApp(options) {
     context.setDefaultTimeout(PATIENCE);
     context.on('weberror', (failure) => pageErrors.push(failure.error().stack));
     const page = await context.newPage();
+    if (textScale) {
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    }
     await page.goto(server.url);
     return page;
   }

@@ -42,15 +42,17 @@ export async function screenshot(page, name) {
   await page.screenshot({ path: path.join(SCREENSHOTS, `${name}.png`) });
 }
 
-/** Fails on any serious or critical fault that axe-core finds on the screen. */
-export async function assertAccessible(page) {
+/** The serious and critical faults that axe-core finds on the screen. */
+export async function accessibilityFaults(page) {
   await animationsEnded(page);
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run());
-  const faults = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary }))
+      nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`)
     );
-  assert.deepEqual(faults, []);
 }
+
+export const assertAccessible = async (page) =>
+  assert.deepEqual(await accessibilityFaults(page), []);
