@@ -11,16 +11,17 @@ import {
   newEmail,
   proceed,
 } from './support/newcomer.js';
-import { button, field, see } from './support/page.js';
+import { assertAccessible, button, field, see } from './support/page.js';
 
 const { app, open, look } = tourForTests();
 
-test('the splash, while a font is on its way', async () => {
+test('the splash shows the wordmark while the other fonts load', async () => {
   const page = await open();
   await page.route(/Ionicons/, () => {});
   await page.reload({ waitUntil: 'domcontentloaded' });
-  await page.locator('[style*=linear-gradient]').waitFor();
-  await look(page, 'splash');
+  await page.locator('[style*=linear-gradient]').getByText('Adult Dating Chat').waitFor();
+  // No picture, since a screenshot waits for the fonts.
+  await assertAccessible(page);
 });
 
 test('signing in', async () => {

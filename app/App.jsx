@@ -28,7 +28,6 @@ const FONTS = {
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
-  KaushanScript_400Regular,
   ...Ionicons.font,
 };
 
@@ -51,18 +50,21 @@ export default function App() {
 }
 
 function Launch() {
+  // Apart from the rest, so that the splash can show the wordmark while they load.
+  const [wordmarkLoaded, wordmarkError] = useFonts({ KaushanScript_400Regular });
   const [fontsLoaded, fontError] = useFonts(FONTS);
+  const fontsSettled = (wordmarkLoaded || wordmarkError) && (fontsLoaded || fontError);
   const cacheRestored = !useIsRestoring();
   const sessionRestored = useSession((session) => session.restored);
   const signedIn = useSession((session) => session.token !== null);
-  const ready = Boolean(fontsLoaded || fontError) && cacheRestored && sessionRestored;
+  const ready = Boolean(fontsSettled) && cacheRestored && sessionRestored;
 
   useEffect(() => {
     restoreSession();
   }, []);
   useEffect(() => (ready && signedIn ? keepMemberCurrent() : undefined), [ready, signedIn]);
 
-  if (!ready) return <Splash showWordmark={fontsLoaded} />;
+  if (!ready) return <Splash showWordmark={wordmarkLoaded} />;
   return (
     <>
       <StatusBar style="dark" />
