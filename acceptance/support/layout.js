@@ -3,7 +3,8 @@ const LEAST_SCROLLING_ROOM = 120;
 /** Runs in the page. */
 function findFaults(leastRoom) {
   const layer = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body;
-  const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+  const shown = (element) =>
+    element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]');
   const scrolls = (element) =>
     /auto|scroll/.test(getComputedStyle(element).overflowY) &&
     element.scrollHeight > element.clientHeight + 1;

@@ -22,9 +22,9 @@ const SIDES = [
 
 /**
  * A card's photos, turned by a tap on either side while `active`, with `children` over their foot.
- * `wasDragged` tells a tap from the end of a drag.
+ * `wasDragged` tells a tap from the end of a drag. `headroom` is the least height kept above the children.
  */
-export default function PhotoPager({ card, active = true, wasDragged, style, children }) {
+export default function PhotoPager({ card, active = true, wasDragged, headroom, style, children }) {
   const { t } = useTranslation();
   const { photos, displayName } = card;
   const [turns, setTurns] = useState(0);
@@ -47,7 +47,7 @@ export default function PhotoPager({ card, active = true, wasDragged, style, chi
         style={[StyleSheet.absoluteFill, total === 0 && styles.aboveCaption]}
       />
       <View style={styles.overlay}>
-        <View style={styles.dots}>
+        <View style={[styles.dots, { minHeight: headroom }]}>
           {total > 1 &&
             photos.map((key, place) => (
               <View key={key} style={[styles.dot, place === page && styles.currentDot]} />

@@ -15,7 +15,7 @@ import CardCaption from '../common/CardCaption';
 import Overlay from '../common/Overlay';
 import PhotoPager from '../common/PhotoPager';
 
-const PHOTO_SHARE_OF_SCREEN = 0.42;
+const PHOTO_SHARE_OF_SCREEN = 0.35;
 
 /** Params: a `card`, and to offer Like and Pass, `swipeable` from the deck or `admirer` from Likes. */
 export default function MemberDetailsScreen({ navigation, route }) {
@@ -55,7 +55,7 @@ export default function MemberDetailsScreen({ navigation, route }) {
           </View>
         )
       }>
-      <PhotoPager card={card} style={{ minHeight: height * PHOTO_SHARE_OF_SCREEN }}>
+      <PhotoPager card={card} headroom={height * PHOTO_SHARE_OF_SCREEN}>
         <CardCaption card={card} whole />
       </PhotoPager>
       <View style={styles.body}>
