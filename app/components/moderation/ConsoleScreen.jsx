@@ -60,6 +60,9 @@ export default function ConsoleScreen({ navigation }) {
       <PagedList
         key={queue}
         query={query}
+        // Each row fetches a whole photo, so few are drawn beyond the screen.
+        initialNumToRender={7}
+        windowSize={3}
         empty={{
           icon: 'checkmark-done-outline',
           title: t('moderation.emptyTitle'),
