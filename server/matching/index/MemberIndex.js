@@ -23,7 +23,7 @@ export class MemberIndex {
   ids = new Uint8Array(0);
 
   /** A region with a `crowd` is halved, so a city has small regions and the country large ones. */
-  constructor({ crowd = 1024 } = {}) {
+  constructor({ crowd = 2048 } = {}) {
     this.crowd = crowd;
   }
 
