@@ -21,7 +21,7 @@ async function sessionOf(member, origin) {
 }
 
 /** The real server and a browser. `options` are the test server's. */
-export async function startApp(options) {
+async function startApp(options) {
   const browser = await launchChromium();
   const server = await startTestServer(options);
   const pageErrors = [];

@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '../time.js';
 
 export const BOOST_FACTOR = 1.5;
 export const BOOST_LENGTH = 30 * MINUTE;
-export const BOOST_INTERVAL = 7 * DAY;
+const BOOST_INTERVAL = 7 * DAY;
 
 export const boostFactor = (boostUntil, now) => (boostUntil > now ? BOOST_FACTOR : 1);
 

@@ -9,7 +9,7 @@ import { dayNumberAt, yearsBetween } from '../age.js';
 import { AGE_RANGE, NO_VIP_FILTERS } from '../limits.js';
 import { isVip } from '../standing.js';
 
-export const REPORTERS_TO_HIDE = 3;
+const REPORTERS_TO_HIDE = 3;
 
 /** Whether an available member with a finished profile is offered in Discover at all. */
 export const isListed = ({ paused, openReporters, lat }) =>

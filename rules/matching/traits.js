@@ -13,7 +13,7 @@ function maskOver(list) {
   return (tags) => tags.reduce((mask, tag) => mask | (bits.get(tag) ?? 0), 0);
 }
 
-export const genderMask = maskOver(GENDERS);
+const genderMask = maskOver(GENDERS);
 export const intentionMask = maskOver(INTENTIONS);
 export const lifestyleMask = maskOver(LIFESTYLE_TAGS);
 export const lowInterestMask = maskOver(INTERESTS.slice(0, BITS_PER_WORD));

@@ -24,7 +24,7 @@ export const emailSchema = string()
   .matches(/^[^\s@]{1,64}@[^\s@.]+(\.[^\s@.]+)+$/, 'email_invalid')
   .matches(/^[^\x00-\x1f\x7f"(),:;<>[\\\]\ud800-\udfff]*$/, 'email_invalid');
 
-export const phoneSchema = string()
+const phoneSchema = string()
   .typeError('phone_invalid')
   .transform(asTyped)
   .trim()
