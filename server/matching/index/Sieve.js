@@ -96,7 +96,8 @@ export class Sieve {
     this.interests = layout.interestColumns(viewer);
     this.lifestyle = layout.lifestyleColumns(viewer);
     this.seeksViewer = layout.seeksColumn(viewer.gender);
-    const byLifestyle = (knownWays[this.interests.length] ??= []);
+    knownWays[this.interests.length] ??= [];
+    const byLifestyle = knownWays[this.interests.length];
     byLifestyle[this.lifestyle.length] ??= new Array(STEPS + 1).fill(null);
     this.waysByStep = byLifestyle[this.lifestyle.length];
   }
@@ -124,10 +125,7 @@ export class Sieve {
   #waysTo(needed) {
     const { interests, lifestyle } = this;
     const step = Math.floor(Math.min(1, Math.max(0, needed)) * STEPS);
-    return (this.waysByStep[step] ??= waysToScore(
-      step / STEPS,
-      interests.length,
-      lifestyle.length
-    ));
+    this.waysByStep[step] ??= waysToScore(step / STEPS, interests.length, lifestyle.length);
+    return this.waysByStep[step];
   }
 }
