@@ -54,7 +54,7 @@ export default {
     },
     banned: {
       title: 'Your account is banned',
-      message: 'A moderator found that you broke the safety rules. The ban does not end.',
+      message: 'A moderator found that you broke the safety rules. The ban has no end date.',
     },
   },
 };
