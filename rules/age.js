@@ -11,8 +11,10 @@ export function dayNumberAt(now) {
   return date.getUTCFullYear() * 10000 + (date.getUTCMonth() + 1) * 100 + date.getUTCDate();
 }
 
+export const yearOf = (dayNumber) => Math.floor(dayNumber / 10000);
+
 /** Whole years between two day numbers. 29 February passes on 1 March in a common year. */
-export const yearsBetween = (birthDay, today) => Math.floor((today - birthDay) / 10000);
+export const yearsBetween = (birthDay, today) => yearOf(today - birthDay);
 
 export const ageOn = (birthDate, now) => yearsBetween(dayNumberOfDate(birthDate), dayNumberAt(now));
 

@@ -5,7 +5,7 @@ import {
   lowInterestMask,
   traitsOf,
 } from './traits.js';
-import { dayNumberAt, yearsBetween } from '../age.js';
+import { dayNumberAt, yearOf, yearsBetween } from '../age.js';
 import { AGE_RANGE, NO_VIP_FILTERS } from '../limits.js';
 import { isVip } from '../standing.js';
 
@@ -39,6 +39,13 @@ export function seekerOf(viewer, now) {
     wantedLifestyle: lifestyleMask(filters.lifestyle),
     verifiedOnly: filters.verifiedOnly,
   };
+}
+
+/** No one born outside these years is of an age that the seeker wants. */
+export function birthYearsSought({ traits, today }) {
+  const year = yearOf(today);
+  const earliest = traits.ageMax < AGE_RANGE.max ? year - traits.ageMax - 1 : 0;
+  return { earliest, latest: year - traits.ageMin };
 }
 
 export const seeksGender = (seeker, gender) => (seeker.traits.seekGenders & gender) !== 0;

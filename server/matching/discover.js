@@ -11,7 +11,7 @@ export async function dealDeck(services, viewer, { limit, exclude }) {
   const { held, count, oldestAt } = viewer;
   const { winners, gone, km } = await askIndex(services, viewer, (search) => {
     const gone = exclude.filter((id) => !(id in held && search.offers(held[id])));
-    const winners = search.skip(Object.values(held)).best(limit);
+    const winners = search.skip(new Int32Array(Object.values(held))).best(limit);
     return { winners, gone, km: winners.length === 0 ? search.nearestKm(DISTANCE_KM.max) : null };
   });
   const cards = await cardsByNumber(services, viewer, winners);

@@ -1,16 +1,20 @@
-import { BLOCK_ROWS, blockOf, flipRow } from './columns.js';
+import { BITS_PER_WORD } from '@adult-dating-chat/rules/matching/traits';
 
-// A member's record is eight 32-bit words: half a cache line.
-const RECORD = 8;
+import { BLOCK_ROWS, Columns } from './columns.js';
+
+// A member is two records of four 32-bit words. Most who pass the sieve fall at the first.
+const RECORD = 4;
 const [NUMBER, LOW_INTERESTS, HIGH_INTERESTS, LIFESTYLE] = [0, 1, 2, 3];
-const [BIRTH_DAY, WANTS, POINT, FACTS] = [4, 5, 6, 7];
+const [BIRTH_DAY, WANTS, POINT, FACTS] = [0, 1, 2, 3];
+// A spare bit of the lifestyle word.
+const TIMED = 1 << BITS_PER_WORD;
 
-const GROWTH = 1.5;
+const GROWTH = 1.25;
 
-const packBytes = (a, b, c, d) => a | (b << 8) | (c << 16) | (d << 24);
+const packBytes = (a, b, c, d = 0) => a | (b << 8) | (c << 16) | (d << 24);
 const byteOf = (word, place) => (word >> (8 * place)) & 0xff;
 
-// `read` fills this one object, so that a scan allocates nothing.
+// Reads fill this one object, so that a scan allocates nothing.
 const candidate = {
   gender: 0,
   seekGenders: 0,
@@ -35,33 +39,34 @@ export function resized(array, length) {
 
 /** Members in rows with no gaps: as bit columns for the sieve, and as records for those who pass. */
 export class Bucket {
-  records = new Int32Array(0);
-  columns = new Int32Array(0);
+  columns = new Columns();
+  tags = new Int32Array(0);
+  details = new Int32Array(0);
   size = 0;
 
   constructor(serial) {
     this.serial = serial;
   }
 
+  get blocks() {
+    return Math.ceil(this.size / BLOCK_ROWS);
+  }
+
   /** Returns the new member's row. `timed` says that a boost or a suspension is running. */
   add(number, traits, timed) {
-    if (this.size * RECORD === this.records.length) this.#resize(this.size * GROWTH + 1);
-    const { records } = this;
+    if (this.size * RECORD === this.tags.length) this.#resize(this.size * GROWTH + 1);
+    const { tags, details } = this;
+    const { ageMin, ageMax, seekGenders, gender } = traits;
     const at = this.size * RECORD;
-    records[at + NUMBER] = number;
-    records[at + LOW_INTERESTS] = traits.lowInterests;
-    records[at + HIGH_INTERESTS] = traits.highInterests;
-    records[at + LIFESTYLE] = traits.lifestyle;
-    records[at + BIRTH_DAY] = traits.birthDay;
-    records[at + WANTS] = packBytes(
-      traits.ageMin,
-      traits.ageMax,
-      traits.seekGenders,
-      traits.gender
-    );
-    records[at + POINT] = (traits.latSteps << 16) | (traits.lngSteps & 0xffff);
-    records[at + FACTS] = packBytes(traits.intention, traits.verified, traits.located, timed);
-    flipRow(this.columns, this.size, traits, timed);
+    tags[at + NUMBER] = number;
+    tags[at + LOW_INTERESTS] = traits.lowInterests;
+    tags[at + HIGH_INTERESTS] = traits.highInterests;
+    tags[at + LIFESTYLE] = traits.lifestyle | (timed ? TIMED : 0);
+    details[at + BIRTH_DAY] = traits.birthDay;
+    details[at + WANTS] = packBytes(ageMin, ageMax, seekGenders, gender);
+    details[at + POINT] = (traits.latSteps << 16) | (traits.lngSteps & 0xffff);
+    details[at + FACTS] = packBytes(traits.intention, traits.verified, traits.located);
+    this.columns.flip(this.size, traits, timed);
     return this.size++;
   }
 
@@ -72,51 +77,61 @@ export class Bucket {
     this.#flip(row);
     if (row !== last) {
       this.#flip(last);
-      this.records.copyWithin(row * RECORD, last * RECORD, (last + 1) * RECORD);
+      for (const records of [this.tags, this.details]) {
+        records.copyWithin(row * RECORD, last * RECORD, (last + 1) * RECORD);
+      }
       this.#flip(row);
     }
     // Without this, a crowd that passed through a place would leave its memory there.
-    if (this.size * RECORD * 4 < this.records.length) this.#resize(this.size * 2);
+    if (this.blocks * 4 < this.columns.blocks) this.#resize(this.size * 2);
     return moved;
   }
 
   numberAt(row) {
-    return this.records[row * RECORD + NUMBER];
+    return this.tags[row * RECORD + NUMBER];
   }
 
   isTimed(row) {
-    return byteOf(this.records[row * RECORD + FACTS], 3) !== 0;
+    return (this.tags[row * RECORD + LIFESTYLE] & TIMED) !== 0;
   }
 
-  /** The member's traits, good until the next read of any bucket. */
-  read(row) {
-    const { records } = this;
+  /** The member's interests and lifestyle, good until the next read of any bucket. */
+  readTags(row) {
+    const { tags } = this;
     const at = row * RECORD;
-    const wants = records[at + WANTS];
-    const facts = records[at + FACTS];
-    candidate.lowInterests = records[at + LOW_INTERESTS];
-    candidate.highInterests = records[at + HIGH_INTERESTS];
-    candidate.lifestyle = records[at + LIFESTYLE];
-    candidate.birthDay = records[at + BIRTH_DAY];
+    candidate.lowInterests = tags[at + LOW_INTERESTS];
+    candidate.highInterests = tags[at + HIGH_INTERESTS];
+    candidate.lifestyle = tags[at + LIFESTYLE] & ~TIMED;
+    return candidate;
+  }
+
+  /** All the member's traits, good until the next read of any bucket. */
+  read(row) {
+    const { details } = this;
+    const at = row * RECORD;
+    const wants = details[at + WANTS];
+    const facts = details[at + FACTS];
+    candidate.birthDay = details[at + BIRTH_DAY];
     candidate.ageMin = byteOf(wants, 0);
     candidate.ageMax = byteOf(wants, 1);
     candidate.seekGenders = byteOf(wants, 2);
     candidate.gender = byteOf(wants, 3);
-    candidate.latSteps = records[at + POINT] >> 16;
-    candidate.lngSteps = (records[at + POINT] << 16) >> 16;
+    candidate.latSteps = details[at + POINT] >> 16;
+    candidate.lngSteps = (details[at + POINT] << 16) >> 16;
     candidate.intention = byteOf(facts, 0);
     candidate.verified = byteOf(facts, 1) !== 0;
     candidate.located = byteOf(facts, 2) !== 0;
-    return candidate;
+    return this.readTags(row);
   }
 
   #flip(row) {
-    flipRow(this.columns, row, this.read(row), this.isTimed(row));
+    this.columns.flip(row, this.read(row), this.isTimed(row));
   }
 
   #resize(rows) {
-    const capacity = Math.ceil(rows / BLOCK_ROWS) * BLOCK_ROWS;
-    this.records = resized(this.records, capacity * RECORD);
-    this.columns = resized(this.columns, blockOf(capacity));
+    const blocks = Math.ceil(rows / BLOCK_ROWS);
+    this.tags = resized(this.tags, blocks * BLOCK_ROWS * RECORD);
+    this.details = resized(this.details, this.tags.length);
+    this.columns.resize(blocks);
   }
 }

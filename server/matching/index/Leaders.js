@@ -14,7 +14,7 @@ function compareIds(these, thisStart, those, thatStart) {
 export class Leaders {
   entries = [];
   /** A score under this cannot get in. */
-  bar = -Infinity;
+  bar = 0;
 
   /** `after`, if given, is the `[rank, id]` that an earlier page ended on. */
   constructor({ ids }, limit, after) {

@@ -8,9 +8,11 @@ import { Region } from './Region.js';
 export const ID_BYTES = 16;
 const GROWTH = 1.25;
 
-/** Every member who can be liked, by number, packed by gender, intention and region. */
+/** Every member who can be liked, by number, packed by region, gender and intention. */
 export class MemberIndex {
-  /** `{gender, intention, globe}` for each such pair. `globe` is the region that holds all others. */
+  /** The region that holds all others. */
+  globe = new Region();
+  /** `{gender, intention, place}` for each such pair. `place` is where it stands in this list. */
   groups = [];
   /** Those whom Discover does not offer, such as paused members, can still appear in Likes. */
   unlisted = new Bucket(1);
@@ -22,7 +24,7 @@ export class MemberIndex {
   rows = new Int32Array(0);
   ids = new Uint8Array(0);
 
-  /** A region with a `crowd` is halved, so a city has small regions and the country large ones. */
+  /** A region is halved once a `crowd` of one group gathers, so a city has small regions. */
   constructor({ crowd = 2048 } = {}) {
     this.crowd = crowd;
   }
@@ -53,9 +55,10 @@ export class MemberIndex {
     if (timed) this.timers.set(number, timer);
     if (!isListed(member)) return this.#addTo(this.unlisted, number, traits, timed);
 
-    const region = this.#globeFor(traits).smallestAround(traits);
-    this.#addTo(this.#bucketIn(region), number, traits, timed);
-    if (region.bucket.size >= this.crowd && !region.isPoint) this.#split(region);
+    const region = this.globe.smallestAround(traits);
+    const bucket = this.#bucketIn(region, traits);
+    this.#addTo(bucket, number, traits, timed);
+    if (bucket.size >= this.crowd && !region.isPoint) this.#split(region);
   }
 
   remove(number) {
@@ -73,25 +76,27 @@ export class MemberIndex {
     this.rows[number] = bucket.add(number, traits, timed);
   }
 
-  #globeFor({ gender, intention }) {
-    let group = this.groups.find((one) => one.gender === gender && one.intention === intention);
-    if (!group) this.groups.push((group = { gender, intention, globe: new Region() }));
-    return group.globe;
-  }
-
-  #bucketIn(region) {
-    if (!region.bucket) this.buckets.push((region.bucket = new Bucket(this.buckets.length)));
-    return region.bucket;
+  #bucketIn({ buckets }, { gender, intention }) {
+    const { groups } = this;
+    let group = groups.find((one) => one.gender === gender && one.intention === intention);
+    if (!group) groups.push((group = { gender, intention, place: groups.length }));
+    if (!buckets[group.place]) {
+      buckets[group.place] = new Bucket(this.buckets.length);
+      this.buckets.push(buckets[group.place]);
+    }
+    return buckets[group.place];
   }
 
   #split(region) {
-    const { bucket } = region;
-    this.buckets[bucket.serial] = null;
+    const buckets = region.buckets.filter(Boolean);
     region.split();
-    for (let row = 0; row < bucket.size; row++) {
-      const traits = bucket.read(row);
-      const half = this.#bucketIn(region.smallestAround(traits));
-      this.#addTo(half, bucket.numberAt(row), traits, bucket.isTimed(row));
+    for (const bucket of buckets) {
+      this.buckets[bucket.serial] = null;
+      for (let row = 0; row < bucket.size; row++) {
+        const traits = bucket.read(row);
+        const half = this.#bucketIn(region.smallestAround(traits), traits);
+        this.#addTo(half, bucket.numberAt(row), traits, bucket.isTimed(row));
+      }
     }
   }
 

@@ -25,7 +25,11 @@ export class NumberSet {
     return this;
   }
 
+  bitOf(number) {
+    return (this.bits[number >> 5] >> number) & 1;
+  }
+
   has(number) {
-    return (this.bits[number >> 5] & (1 << number)) !== 0;
+    return this.bitOf(number) === 1;
   }
 }

@@ -10,9 +10,10 @@ const ROUNDING_SLACK_KM = 1e-6;
 
 const gapTo = (value, low, high) => Math.max(0, low - value, value - high);
 
-/** A box of grid points, edges included. It holds either a bucket of members or its two halves. */
+/** A box of grid points, edges included. It holds either buckets of members or its two halves. */
 export class Region {
-  bucket = null;
+  /** By the place of their group. */
+  buckets = [];
   halves = null;
 
   constructor(south = -POLE, north = POLE, west = -TURN / 2, east = TURN / 2) {
@@ -27,11 +28,11 @@ export class Region {
     return this.south === this.north && this.west === this.east;
   }
 
-  /** Cuts the longer side in two, and gives up the bucket. */
+  /** Cuts the longer side in two, and gives up the buckets. */
   split() {
     const { south, north, west, east } = this;
     const [midLat, midLng] = [(south + north) >> 1, (west + east) >> 1];
-    this.bucket = null;
+    this.buckets = null;
     this.halves =
       north - south > east - west
         ? [new Region(south, midLat, west, east), new Region(midLat + 1, north, west, east)]
@@ -45,25 +46,31 @@ export class Region {
     return this.halves[isInFirst ? 0 : 1].smallestAround(point);
   }
 
-  /** No point of the box is nearer to `centre` than this. */
-  nearestKm({ latSteps, lngSteps }) {
-    const { west, east } = this;
+  /** `{buckets, nearestKm}` for each region that may hold someone within `km`, nearest first. */
+  regionsWithin(centre, km) {
+    const found = [];
+    this.#gather(centre, cosDegrees(centre.latSteps / STEPS), km, found);
+    return found.sort((a, b) => a.nearestKm - b.nearestKm);
+  }
+
+  #gather(centre, cosine, km, found) {
+    const { halves, buckets } = this;
+    const nearestKm = this.#nearestKm(centre, cosine);
+    if (nearestKm > km) return;
+    if (halves) for (const half of halves) half.#gather(centre, cosine, km, found);
+    else found.push({ buckets, nearestKm });
+  }
+
+  /** No point of the box is nearer to the centre than this. */
+  #nearestKm({ latSteps, lngSteps }, cosine) {
+    const { south, north, west, east } = this;
+    const latGap = gapTo(latSteps, south, north);
     const lngGap = Math.min(
       gapTo(lngSteps, west, east),
       gapTo(lngSteps - TURN, west, east),
       gapTo(lngSteps + TURN, west, east)
     );
-    const cosines = cosDegrees(latSteps / STEPS) * this.leastCosine;
-    const km = arcKm(gapTo(latSteps, this.south, this.north) / STEPS, lngGap / STEPS, cosines);
+    const km = arcKm(latGap / STEPS, lngGap / STEPS, cosine * this.leastCosine);
     return Math.max(0, km - ROUNDING_SLACK_KM);
-  }
-
-  /** Calls `visit(bucket, nearestKm)` for each bucket that may hold someone within `km`. */
-  forEachBucket(centre, km, visit) {
-    if (!this.bucket && !this.halves) return;
-    const nearestKm = this.nearestKm(centre);
-    if (nearestKm > km) return;
-    if (this.bucket) visit(this.bucket, nearestKm);
-    else for (const half of this.halves) half.forEachBucket(centre, km, visit);
   }
 }

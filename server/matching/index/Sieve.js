@@ -1,131 +1,118 @@
-import { INTEREST_COUNT } from '@adult-dating-chat/rules/limits';
-import { overlap, score } from '@adult-dating-chat/rules/matching/compatibility';
+// V8 keeps these BigInts in registers only while each goes from a typed array straight into one.
+// Passing one to a function, or carrying one round a loop, allocates it every time.
+import { birthYearsSought } from '@adult-dating-chat/rules/matching/eligibility';
 
 import * as layout from './columns.js';
+import { talliedColumns, talliesFor, tally } from './tally.js';
+import { waysToScore } from './waysToScore.js';
 
-// V8 folds a module's own constants into the loop, but reads an import afresh each time.
-const { BLOCK_ROWS, blockOf, lowestBit, TIMED } = layout;
+// V8 folds a module's own constants into a loop, but reads an import afresh each time.
+const { BLOCK_ROWS, HALF_ROWS, lowestBit, TIMED } = layout;
 
-export const SIFT_ROWS = 1024;
-// The score needed is rounded down to a step, so that few lists of ways are ever worked out.
-const STEPS = 256;
-const EVERYONE = -1;
-const MOST_TALLIED = 6;
+export const SIFT_BLOCKS = 64;
+export const SIFT_ROWS = SIFT_BLOCKS * BLOCK_ROWS;
 const WAY = 3;
 
-/** Leaves in `atLeast[n]` the rows of a block that are set in `n` or more of the `wanted` columns. */
-function tally(words, block, wanted, atLeast) {
-  // Spelt out, so that the tallies stay in registers.
-  let one = 0;
-  let two = 0;
-  let three = 0;
-  let four = 0;
-  let five = 0;
-  let six = 0;
-  for (let place = 0; place < wanted.length; place++) {
-    const column = words[block + wanted[place]];
-    six |= five & column;
-    five |= four & column;
-    four |= three & column;
-    three |= two & column;
-    two |= one & column;
-    one |= column;
+// The working space of one sift. A place is a block's distance from the first block sifted.
+const places = new Uint8Array(SIFT_BLOCKS);
+const scoring = new BigInt64Array(SIFT_BLOCKS);
+const stillIn = new BigInt64Array(SIFT_BLOCKS);
+const stillInHalves = new Int32Array(stillIn.buffer);
+const sharedTallies = talliesFor(SIFT_BLOCKS);
+const alikeTallies = talliesFor(SIFT_BLOCKS);
+
+/** With no branch for the processor to guess at. */
+const oneIfPositive = (bits) => (0 - bits) >>> 31;
+
+function dropEmptyPlaces(count) {
+  let kept = 0;
+  for (let nth = 0; nth < count; nth++) {
+    const place = places[nth];
+    places[kept] = place;
+    kept += oneIfPositive(stillInHalves[2 * place] | stillInHalves[2 * place + 1]);
   }
-  atLeast[1] = one;
-  atLeast[2] = two;
-  atLeast[3] = three;
-  atLeast[4] = four;
-  atLeast[5] = five;
-  atLeast[6] = six;
+  return kept;
 }
 
-/** The most tags that someone with this tally can share with a viewer who has `mine`. */
-const mostShared = (tallied, mine) => (tallied === MOST_TALLIED ? mine : tallied);
-
-/**
- * The least demanding ways for tags alone to score `needed`, for a viewer with this many. Each is
- * `[shared interests, shared lifestyle tags, column of few interests]`, fewest shared first.
- */
-function waysToScore(needed, interestCount, lifestyleCount) {
-  // Every interest of their own lowers the overlap. Their own lifestyle tags are taken as none.
-  function mostInterests(sharedTally, alikeTally) {
-    if (sharedTally < 0 || alikeTally < 0) return -1;
-    const shared = mostShared(sharedTally, interestCount);
-    const alike = mostShared(alikeTally, lifestyleCount);
-    const lifestyle = overlap(alike, lifestyleCount, alike);
-    for (let theirs = Math.max(shared, INTEREST_COUNT.max); theirs >= sharedTally; theirs--) {
-      const interests = overlap(Math.min(shared, theirs), interestCount, theirs);
-      if (score(interests, 0, lifestyle, 0) >= needed) return theirs;
-    }
-    return -1;
-  }
-
-  const ways = [];
-  for (let shared = 0; shared <= Math.min(interestCount, MOST_TALLIED); shared++) {
-    for (let alike = 0; alike <= Math.min(lifestyleCount, MOST_TALLIED); alike++) {
-      const most = mostInterests(shared, alike);
-      const covered = Math.max(mostInterests(shared - 1, alike), mostInterests(shared, alike - 1));
-      if (most > covered) ways.push(shared, alike, layout.fewInterestsColumn(most));
-    }
-  }
-  return Uint8Array.from(ways);
-}
-
-/** By the viewer's number of interests, then of lifestyle tags, then by step. */
-const knownWays = [];
-
-const sharedAtLeast = new Int32Array(MOST_TALLIED + 1).fill(EVERYONE);
-const alikeAtLeast = new Int32Array(MOST_TALLIED + 1).fill(EVERYONE);
-
-function scoringRows(words, block, interests, lifestyle, ways) {
-  tally(words, block, interests, sharedAtLeast);
-  if (sharedAtLeast[ways[0]] === 0) return 0;
-  tally(words, block, lifestyle, alikeAtLeast);
-  let found = 0;
+/** Keeps the rows that score in one of `ways`, or may have a boost. Returns the places left. */
+function keepScoring({ words, blocks }, ways, first, count) {
   for (let way = 0; way < ways.length; way += WAY) {
-    found |= sharedAtLeast[ways[way]] & alikeAtLeast[ways[way + 1]] & words[block + ways[way + 2]];
+    const shared = ways[way];
+    const alike = ways[way + 1];
+    const few = ways[way + 2] * blocks + first;
+    for (let nth = 0; nth < count; nth++) {
+      const place = places[nth];
+      scoring[place] |=
+        sharedTallies[(place << 3) | shared] &
+        alikeTallies[(place << 3) | alike] &
+        words[few + place];
+    }
   }
-  return found;
+  const timed = TIMED * blocks + first;
+  for (let nth = 0; nth < count; nth++) {
+    const place = places[nth];
+    stillIn[place] &= scoring[place] | words[timed + place];
+    scoring[place] = 0n;
+  }
+  return dropEmptyPlaces(count);
 }
 
-/** The hot loop of a deck. It rules out almost everyone, 32 at a time, and never anyone wrongly. */
-export class Sieve {
-  rows = new Int32Array(SIFT_ROWS);
+function listRows(first, count, rows) {
+  let listed = 0;
+  for (let nth = 0; nth < 2 * count; nth++) {
+    const half = 2 * places[nth >> 1] + (nth & 1);
+    for (let bits = stillInHalves[half]; bits !== 0; bits &= bits - 1) {
+      rows[listed++] = first * BLOCK_ROWS + half * HALF_ROWS + lowestBit(bits);
+    }
+  }
+  return listed;
+}
 
-  constructor(viewer) {
-    this.interests = layout.interestColumns(viewer);
-    this.lifestyle = layout.lifestyleColumns(viewer);
-    this.seeksViewer = layout.seeksColumn(viewer.gender);
-    knownWays[this.interests.length] ??= [];
-    const byLifestyle = knownWays[this.interests.length];
-    byLifestyle[this.lifestyle.length] ??= new Array(STEPS + 1).fill(null);
-    this.waysByStep = byLifestyle[this.lifestyle.length];
+/** The hot loop of a deck. It rules out almost everyone, 62 at a time, and never anyone wrongly. */
+export class Sieve {
+  constructor(seeker) {
+    const interests = layout.interestColumns(seeker.traits);
+    const lifestyle = layout.lifestyleColumns(seeker.traits);
+    const { earliest, latest } = birthYearsSought(seeker);
+    this.interests = talliedColumns(interests);
+    this.lifestyle = talliedColumns(lifestyle);
+    this.waysTo = waysToScore(interests.length, lifestyle.length);
+    this.seeksViewer = layout.seeksColumn(seeker.traits.gender);
+    this.acceptsViewer = layout.acceptsAgeColumn(seeker.age);
+    this.oldEnough = layout.bornByColumn(latest);
+    this.tooOld = layout.bornBeforeColumn(earliest);
   }
 
   /**
-   * Looks at up to SIFT_ROWS rows from `start`. Lists in `rows` those whose tags may score
-   * `needed`, or who may have a boost, and returns how many.
+   * Looks at `count` blocks from `first`, SIFT_BLOCKS at most. Lists in `rows` those who may fit,
+   * and whose tags may score `needed` or who may have a boost. Returns how many.
    */
-  sift({ columns, size }, start, needed) {
-    const { interests, lifestyle, seeksViewer, rows } = this;
-    const ways = this.#waysTo(needed);
-    const end = Math.min(size, start + SIFT_ROWS);
-    let count = 0;
-    for (let first = start; first < end; first += BLOCK_ROWS) {
-      const block = blockOf(first);
-      let found = columns[block + TIMED];
-      if (ways.length > 0) found |= scoringRows(columns, block, interests, lifestyle, ways);
-      for (found &= columns[block + seeksViewer]; found !== 0; found &= found - 1) {
-        rows[count++] = first + lowestBit(found);
-      }
+  sift(columns, first, count, needed, rows) {
+    const { byInterests, byAllTags } = this.waysTo(needed);
+    for (let place = 0; place < count; place++) {
+      places[place] = place;
+      stillIn[place] = -1n;
     }
-    return count;
+    tally(columns, this.interests, first, places, count, sharedTallies);
+    let left = keepScoring(columns, byInterests, first, count);
+    left = this.#keepFitting(columns, first, left);
+    if (left === 0) return 0;
+    tally(columns, this.lifestyle, first, places, left, alikeTallies);
+    left = keepScoring(columns, byAllTags, first, left);
+    return listRows(first, left, rows);
   }
 
-  #waysTo(needed) {
-    const { interests, lifestyle } = this;
-    const step = Math.floor(Math.min(1, Math.max(0, needed)) * STEPS);
-    this.waysByStep[step] ??= waysToScore(step / STEPS, interests.length, lifestyle.length);
-    return this.waysByStep[step];
+  #keepFitting({ words, blocks }, first, count) {
+    const seeksViewer = this.seeksViewer * blocks + first;
+    const acceptsViewer = this.acceptsViewer * blocks + first;
+    const oldEnough = this.oldEnough * blocks + first;
+    const tooOld = this.tooOld * blocks + first;
+    for (let nth = 0; nth < count; nth++) {
+      const place = places[nth];
+      // The too old are all old enough, so this takes them away. V8 has no quick `~` for BigInts.
+      const ofAge = words[oldEnough + place] ^ words[tooOld + place];
+      stillIn[place] &= words[seeksViewer + place] & words[acceptsViewer + place] & ofAge;
+    }
+    return dropEmptyPlaces(count);
   }
 }
