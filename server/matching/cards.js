@@ -36,7 +36,7 @@ export function cardFor(viewer, other, now) {
 const cardsBy = (field, findProfiles) =>
   async function loadCards({ db, clock }, viewer, keys) {
     if (keys.length === 0) return new Map();
-    const { profiles } = await findProfiles(db, { keys });
+    const profiles = await findProfiles(db, keys);
     const byKey = new Map(profiles.map((profile) => [profile[field], profile]));
     const now = clock.now();
     return new Map(

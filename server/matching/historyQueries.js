@@ -2,7 +2,7 @@
 import { FREE_LIKES } from '@adult-dating-chat/rules/matching/likeAllowance';
 import { sql } from 'kysely';
 
-import { unseenStamps } from './index/feedQueries.js';
+import { MATCHING_COLUMNS, milliseconds, unseenStamps } from './index/feedQueries.js';
 import { sessionMember } from '../auth/sessionQueries.js';
 import { compiledOnce } from '../platform/database/compiledOnce.js';
 import { opaque } from '../platform/database/opaque.js';
@@ -35,19 +35,32 @@ const SWIPED_AND_BLOCKED = sql`
     from blocks where blocked_hash = me.address_hash
   ) others) as blocked`;
 
-const withDeckHistory = (member, { heldIds, likesSince, xmax, running }) => sql`
-  select me.*, ${SWIPED_AND_BLOCKED}, likes.count, likes.oldest_at,
+const deckFacts = ({ heldIds, likesSince, xmax, running }) => sql`
+  select ${MATCHING_COLUMNS}, auth_id as "authId", onboarded, max_km as "maxKm",
+    vip_filters as "vipFilters", ${milliseconds('vipUntil')} as "vipUntil",
+    ${milliseconds('lastUsedAt')} as "lastUsedAt", count, ${milliseconds('oldestAt')} as "oldestAt",
     (select coalesce(json_object_agg(id, number), '{}') from users
       where id = any(${opaque(heldIds, 'uuid[]')})) as held,
-    exists (${unseenStamps({ xmax, running })}) as index_is_behind
-  from (${member}) me, lateral (${recentLikes(likesSince)}) likes`;
+    exists (${unseenStamps({ xmax, running })}) as "indexIsBehind"
+  from (${recentLikes(likesSince)}) likes`;
 
-export const findViewerBySession = compiledOnce((values) =>
-  withDeckHistory(sessionMember(values.tokenHash), values)
-);
+function viewerFinder(member) {
+  // One JSON value is read several times faster than as many columns.
+  const find = compiledOnce(
+    (values) => sql`
+      select (select to_json(f) from (${deckFacts(values)}) f) as facts, ${SWIPED_AND_BLOCKED}
+      from (${member(values)}) me`
+  );
+  return async (db, values) => {
+    const { facts, batched, loose, blocked } = (await find(db, values)) ?? {};
+    return facts && Object.assign(facts, { batched, loose, blocked });
+  };
+}
 
-export const findViewerById = compiledOnce((values) =>
-  withDeckHistory(sql`select * from members where id = ${values.id}`, values)
+export const findViewerBySession = viewerFinder(({ tokenHash }) => sessionMember(tokenHash));
+
+export const findViewerById = viewerFinder(
+  ({ id }) => sql`select *, null::timestamptz as last_used_at from members where id = ${id}`
 );
 
 export const findLikesHistory = compiledOnce(

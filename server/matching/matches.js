@@ -33,7 +33,7 @@ async function presentMatches(services, viewer, sides) {
 
 /** Tells both members of their new match, and returns it as the first of them sees it. */
 export async function announceMatch({ db, live, clock }, id, firstId, secondId) {
-  const { profiles: pair } = await findProfilesById(db, { keys: [firstId, secondId] });
+  const pair = await findProfilesById(db, [firstId, secondId]);
   const matches = pair.map((viewer, place) => {
     const match = { id, member: cardFor(viewer, pair[1 - place], clock.now()) };
     live.tell(viewer.id, 'match:new', match);

@@ -6,6 +6,7 @@ import { after, before, test } from 'node:test';
 
 import { SWIPES_PER_BATCH } from './viewer.js';
 import { updateUser } from '../members/memberQueries.js';
+import { removePhoto } from '../moderation/decisionQueries.js';
 import { must } from '../testing/apiClient.js';
 import { eventually, startDeployment } from '../testing/deployment.js';
 import { addMembers, alike } from '../testing/population.js';
@@ -153,4 +154,23 @@ test('killing a process loses no acknowledged swipe', async () => {
     .where('id', 'in', acknowledged)
     .execute();
   assert.equal(saved.length, acknowledged.length);
+});
+
+test('an edit racing the removal of a photo shows both on the card', async () => {
+  const staleCards = await forPairs(300, async (one, other) => {
+    const photo = { storageKey: randomUUID(), position: 0, createdAt: new Date() };
+    await db.insertInto('media').values({ storageKey: photo.storageKey }).execute();
+    await db
+      .insertInto('photos')
+      .values({ ...photo, userId: one.id, moderation: 'ok' })
+      .execute();
+    must(await one.swipe(other));
+    await Promise.all([
+      updateUser(db, one.id, { bio: 'Edited' }),
+      removePhoto(db, one.id, photo.storageKey),
+    ]);
+    const { bio, photos } = must(await other.swipe(one)).match.member;
+    return bio !== 'Edited' || photos.length > 0;
+  });
+  assert.equal(countOf(staleCards), 0);
 });

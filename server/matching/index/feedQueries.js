@@ -4,13 +4,18 @@ import { compiledOnce } from '../../platform/database/compiledOnce.js';
 import { opaque } from '../../platform/database/opaque.js';
 import { firstRow } from '../../platform/database/rows.js';
 
+/** SQL: a time as a number, for JSON. */
+export const milliseconds = (column) => sql`floor(extract(epoch from ${sql.ref(column)}) * 1000)`;
+
+/** SQL: the columns of `members` that matching needs of both the viewer and the viewed, for JSON. */
+export const MATCHING_COLUMNS = sql`
+  number, id, birth_date as "birthDate", gender, seek_genders as "seekGenders", intention,
+  interests, lifestyle, lat, lng, age_min as "ageMin", age_max as "ageMax", verification,
+  paused, deleting, banned, ${milliseconds('suspendedUntil')} as "suspendedUntil"`;
+
 // Rows travel as one JSON array, which parses far faster than as many rows of arrays.
 const INDEXED_MEMBERS = sql`
-  select number, id, birth_date as "birthDate", gender, seek_genders as "seekGenders", intention,
-    interests, lifestyle, lat, lng, age_min as "ageMin", age_max as "ageMax", verification,
-    paused, deleting, banned,
-    extract(epoch from suspended_until) * 1000 as "suspendedUntil",
-    extract(epoch from boost_until) * 1000 as "boostUntil",
+  select ${MATCHING_COLUMNS}, ${milliseconds('boostUntil')} as "boostUntil",
     (select count(*) from reports
       where reported_hash = m.address_hash and state = 'open' and counts_towards_hiding
     ) as "openReporters"
