@@ -34,9 +34,9 @@ export class Appraiser {
   }
 
   /** Infinity for anyone who is ruled out by something other than distance. */
-  kmIfFitting(bucket, row, candidate = bucket.read(row)) {
-    const fits = this.isAvailable(bucket, row) && fitsPreferences(this.seeker, candidate);
-    return fits ? this.#kmTo(candidate) : Infinity;
+  kmIfFitting(bucket, row) {
+    const candidate = bucket.read(row);
+    return this.#fits(bucket, row, candidate) ? this.#kmTo(candidate) : Infinity;
   }
 
   isOnOffer(bucket, row) {
@@ -46,8 +46,8 @@ export class Appraiser {
   /** The score that orders a deck, boost included. It is negative for anyone not on offer. */
   deckScore(bucket, row) {
     const candidate = bucket.read(row);
-    const km = this.kmIfFitting(bucket, row, candidate);
-    if (!isWithinReach(this.seeker, km)) return -1;
+    const km = this.#kmTo(candidate);
+    if (!isWithinReach(this.seeker, km) || !this.#fits(bucket, row, candidate)) return -1;
     const boostUntil = this.#timerOf(bucket, row)?.boostUntil ?? 0;
     return this.#scoreAt(km, candidate) * boostFactor(boostUntil, this.now);
   }
@@ -70,6 +70,10 @@ export class Appraiser {
       overlap(alike, this.lifestyleCount, countBits(lifestyle, 0)),
       distance
     );
+  }
+
+  #fits(bucket, row, candidate) {
+    return this.isAvailable(bucket, row) && fitsPreferences(this.seeker, candidate);
   }
 
   #scoreAt(km, candidate) {
