@@ -78,6 +78,10 @@ test('cities are found without accents or case, largest first, and can be chosen
     const [city] = await search(typed);
     assert.deepEqual([city.name, city.country], [name, country]);
   }
+  const nearOf = async (q) =>
+    (await search(q)).filter(({ name }) => q.startsWith(`${name},`)).map(({ near }) => near);
+  assert.deepEqual(await nearOf('Lisbon, Portugal'), [null]);
+  assert.deepEqual(await nearOf('Valence, France'), ['Grenoble', 'Toulouse']);
   assert.deepEqual([await search(''), await search('%')], [[], []]);
   const [{ id }] = await search('tokyo');
   const { location } = must(await member.put('/me/location', { cityId: id })).user;

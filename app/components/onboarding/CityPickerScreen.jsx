@@ -62,8 +62,9 @@ function Results({ search, savingId, onChoose }) {
   }
   return (
     <View>
-      {search.data.map(({ id, name, region, countryName }) => {
-        const area = [region, countryName].filter(Boolean).join(', ');
+      {search.data.map(({ id, name, near, region, countryName }) => {
+        const landmark = near && t('onboarding.city.near', { name: near });
+        const area = [landmark, region, countryName].filter(Boolean).join(', ');
         return (
           <Touchable
             key={id}

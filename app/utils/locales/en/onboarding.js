@@ -47,6 +47,7 @@ export default {
     title: 'Choose a city',
     label: 'City',
     prompt: 'Type the name of your city, or of the nearest town.',
+    near: 'Near {{name}}',
     none: 'No city found',
     noneMessage: 'Check the spelling, or try a larger town nearby.',
   },
