@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { decide, foundTown, seeCard, spendLikes, topCard } from './deckPage.js';
@@ -29,10 +30,14 @@ test('a card, its details, reporting and the match', async () => {
   await look(page, 'filters-locked');
   await closeSheet(page);
 
+  const topOf = async (text) => (await page.getByText(text).boundingBox()).y;
+  await page.getByText('% in common').first().click();
+  await look(page, 'details-score');
+  assert.ok((await topOf('50% of the score')) < (await topOf(WORDY.bio)));
+  await closeSheet(page);
   await button(page, 'View profile').click();
   await look(page, 'details');
-  await page.getByText('50% of the score').scrollIntoViewIfNeeded();
-  await look(page, 'details-score');
+  assert.ok((await topOf(WORDY.bio)) < (await topOf('50% of the score')));
   await button(page, 'Block').click();
   await look(page, 'details-block');
   await closeSheet(page);

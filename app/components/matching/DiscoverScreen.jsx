@@ -25,7 +25,7 @@ export default function DiscoverScreen({ navigation }) {
   const focused = useIsFocused();
   const { status, error } = useDeck();
   const showDetails = useCallback(
-    (card) => navigation.navigate('MemberDetails', { card, swipeable: true }),
+    (card, options) => navigation.navigate('MemberDetails', { card, swipeable: true, ...options }),
     [navigation]
   );
   useFocusEffect(

@@ -36,7 +36,7 @@ function CardFace({ card, active, tagRows, wasDragged, onDetails }) {
       <Touchable
         accessibilityHint={t('matching.card.explain')}
         tabIndex={active ? 0 : -1}
-        onPress={() => !wasDragged() && onDetails(card)}
+        onPress={() => !wasDragged() && onDetails(card, { scoreFirst: true })}
         style={styles.foot}>
         <View style={styles.scoreRow}>
           <Text variant="strong" color="accent" growth="tight">

@@ -17,10 +17,13 @@ import PhotoPager from '../common/PhotoPager';
 
 const PHOTO_SHARE_OF_SCREEN = 0.35;
 
-/** Params: a `card`, and to offer Like and Pass, `swipeable` from the deck or `admirer` from Likes. */
+/**
+ * Params: a `card`, and to offer Like and Pass, `swipeable` from the deck or `admirer` from Likes.
+ * `scoreFirst` is for someone who tapped the score, which a long bio would push out of sight.
+ */
 export default function MemberDetailsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { card, swipeable, admirer } = route.params;
+  const { card, swipeable, admirer, scoreFirst } = route.params;
   const { height } = useWindowDimensions();
   const inDeck = useDeckStore((deck) => deck.cards.some(({ id }) => id === card.id));
   const close = () => navigation.goBack();
@@ -60,8 +63,9 @@ export default function MemberDetailsScreen({ navigation, route }) {
       </PhotoPager>
       <View style={styles.body}>
         {card.isSample && <HintBox>{t('matching.details.sample')}</HintBox>}
+        {scoreFirst && <Compatibility card={card} />}
         {Boolean(card.bio) && <Text>{card.bio}</Text>}
-        <Compatibility card={card} />
+        {!scoreFirst && <Compatibility card={card} />}
         <Tags
           title={t('matching.why.interests')}
           tags={card.interests}
