@@ -60,6 +60,7 @@ test('bad answers get their reason and stay on the screen', async () => {
 
   await field(page, 'About you (optional)').fill('x'.repeat(301));
   await see(page, 'Keep your bio to 300 characters.');
+  await see(page, '301 of 300 characters');
   await assertAccessible(page);
 });
 

@@ -6,10 +6,14 @@ import Text from './Text';
 import TextInput from './TextInput';
 import { colors, fonts, radius, space } from '../../utils/theme';
 
-/** An outlined card with its `label` inside, and an `error` or a `hint` below. The rest is TextInput's. */
+/**
+ * An outlined card with its `label` and any `count` of characters inside, and an `error` or a `hint`
+ * below. The rest is TextInput's.
+ */
 export default function TextField({
   ref,
   label,
+  count,
   hint,
   error,
   invalid = Boolean(error),
@@ -29,9 +33,16 @@ export default function TextField({
         tabIndex={-1}
         onPress={() => inputRef.current.focus()}
         style={[styles.card, focused && styles.focused, invalid && styles.invalid]}>
-        <Text aria-hidden variant="caption" color="muted">
-          {label}
-        </Text>
+        <View style={styles.heading}>
+          <Text aria-hidden variant="caption" color="muted">
+            {label}
+          </Text>
+          {count && (
+            <Text variant="caption" color={invalid ? 'danger' : 'muted'}>
+              {count}
+            </Text>
+          )}
+        </View>
         <TextInput
           ref={inputRef}
           aria-label={label}
@@ -68,6 +79,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
   focused: { borderColor: colors.text, boxShadow: `0 0 0 1px ${colors.text}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },

@@ -68,7 +68,7 @@ export default function ReportScreen({ navigation, route }) {
       <TextField
         multiline
         label={t('safety.report.note')}
-        hint={t('safety.report.noteCount', { count: textLength(note), ...NOTE_LENGTH })}
+        count={t('safety.report.noteCount', { count: textLength(note), ...NOTE_LENGTH })}
         error={noteProblem}
         value={note}
         onChangeText={setNote}

@@ -42,7 +42,7 @@ export default function CharacterFields({ profile, onChange }) {
       />
       <TextField
         label={t('profileForm.bio')}
-        hint={bioCount}
+        count={bioCount}
         error={problemWith(profileSchema.fields.bio, profile.bio)}
         multiline
         value={profile.bio}
