@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import pg from 'pg';
 
@@ -7,16 +7,17 @@ import { must } from '../testing/apiClient.js';
 import { createTestDatabase } from '../testing/testDatabase.js';
 import { startTestServer } from '../testing/testServer.js';
 
+const FIXTURES = new URL('fixtures/', import.meta.url);
 const SECRET = 'the key that hashed the fixture addresses';
 const SOON_AFTER_THE_DUMP = Date.parse('2027-01-06T12:00:00Z');
 
 const namesOf = (people) => people.map((person) => person.displayName);
 
-test('a database of release 1.0.0 opens whole', async (t) => {
+async function opensWhole(t, fixture) {
   const database = await createTestDatabase(process.env.TEST_POSTGRES_URL);
   const client = new pg.Client(database.url);
   await client.connect();
-  await client.query(await readFile(new URL('fixtures/1.0.0.sql', import.meta.url), 'utf8'));
+  await client.query(await readFile(new URL(fixture, FIXTURES), 'utf8'));
   await client.end();
   const server = await startTestServer({
     env: { DATABASE_URL: database.url, SECRET },
@@ -52,4 +53,8 @@ test('a database of release 1.0.0 opens whole', async (t) => {
   );
   const bannedThenDeleted = await server.signIn('gus@example.com');
   assert.equal(must(await bannedThenDeleted.get('/me')).user.status, 'banned');
-});
+}
+
+for (const fixture of await readdir(FIXTURES)) {
+  test(`the database ${fixture} opens whole`, (t) => opensWhole(t, fixture));
+}
